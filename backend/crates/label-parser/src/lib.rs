@@ -1,0 +1,1 @@
+//! Resolves the text of a cosmetic label to INCI names.

@@ -1,0 +1,1 @@
+//! Measures congestion, photodamage and aging markers in a photo of one face.

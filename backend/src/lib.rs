@@ -1,0 +1,1 @@
+//! HTTP API for the Lamella app.
