@@ -1,0 +1,90 @@
+import { deletePhotoFiles } from '@/lib/photoFiles';
+
+import { writeAtomically } from './atomicWrite';
+import { findDescendants } from './cascade';
+import { formatReference, type BaseRecord, type CollectionRegistry } from './collection';
+import type { AppThunk } from './createStore';
+import { collectPhotoPaths, getEntryPhotoPath, photoDeletions } from './photoReferences';
+import { entriesWritten, recordsReducer, type RecordsState } from './recordsReducer';
+import { getEntry } from './recordTables';
+import { serializeEntry, type RecordEntry } from './storageFormat';
+
+function mayExistOnServer(entry: RecordEntry): boolean {
+  return entry.version > 0 || entry.pending?.sent !== undefined;
+}
+
+/** Returns `entry` after a local edit, or after a local deletion if `data` is `null`. */
+export function editEntry(entry: RecordEntry, data: BaseRecord | null): RecordEntry {
+  if (data === null && !mayExistOnServer(entry)) return { ...entry, data, pending: null };
+  return { ...entry, data, pending: entry.pending ?? { base: entry.data } };
+}
+
+function addCascadedDeletions(
+  collections: CollectionRegistry,
+  state: RecordsState,
+  entries: readonly RecordEntry[],
+): readonly RecordEntry[] {
+  const deletions = entries.filter(
+    (entry) => entry.data === null && getEntry(state.entries, entry).data !== null,
+  );
+  if (deletions.length === 0) return entries;
+  const nextState = recordsReducer(state, entriesWritten(entries));
+  const cascaded = findDescendants(collections, nextState.data, deletions).map((descendant) =>
+    editEntry(getEntry(nextState.entries, descendant), null),
+  );
+  return [
+    ...new Map([...entries, ...cascaded].map((entry) => [formatReference(entry), entry])).values(),
+  ];
+}
+
+export function deleteUnreferencedPhotos(paths: readonly string[]): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { collections, services }) => {
+    if (paths.length === 0) return;
+    const referencedPaths = collectPhotoPaths(collections, getState().records.data);
+    for (const path of paths.filter((candidate) => !referencedPaths.has(candidate))) {
+      // The records are already stored, so a file error must not report the write as failed.
+      await deletePhotoFiles(services.fileStorage, path).catch(services.crashReporter.recordError);
+    }
+  };
+}
+
+/**
+ * The single write path for records. `planEntries` runs after every earlier write, on the current
+ * state. Its entries and the deletions they cascade to go to storage first, then to Redux.
+ * Rejects if `ownerId` is no longer the active owner.
+ */
+export function writeEntries(
+  ownerId: string,
+  planEntries: (state: RecordsState) => readonly RecordEntry[],
+): AppThunk<Promise<void>> {
+  return (dispatch, getState, { collections, runExclusive }) =>
+    runExclusive(async () => {
+      const { records: state, device } = getState();
+      if (device.storageStatus !== 'ready')
+        throw new Error(`Storage is not open: status=${device.storageStatus}`);
+      if (state.ownerId !== ownerId)
+        throw new Error('Write cancelled: ownerId is not the active owner');
+
+      const entries = [...addCascadedDeletions(collections, state, planEntries(state))];
+      if (entries.length === 0) return;
+
+      const releasedPaths: string[] = [];
+      for (const entry of [...entries]) {
+        const previous = getEntry(state.entries, entry);
+        const path = getEntryPhotoPath(collections, previous);
+        if (path === null || path === getEntryPhotoPath(collections, entry)) continue;
+        releasedPaths.push(path);
+        if (mayExistOnServer(previous)) {
+          entries.push(
+            editEntry(getEntry(state.entries, { collection: photoDeletions.name, id: path }), {
+              id: path,
+            }),
+          );
+        }
+      }
+
+      await writeAtomically(entries.map((entry) => serializeEntry(ownerId, entry)));
+      dispatch(entriesWritten(entries));
+      await dispatch(deleteUnreferencedPhotos(releasedPaths));
+    });
+}
