@@ -1,0 +1,106 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TextButton, type Action } from './Button';
+import { InverseSurface } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const shortDurationMs = 3500;
+const longDurationMs = 7000;
+/** Clears the tab bar or a pinned footer button. */
+const bottomOffset = 84;
+
+const toastIcons = {
+  success: { name: 'checkmark-circle', color: 'primary' },
+  info: { name: 'information-circle', color: 'info' },
+  danger: { name: 'alert-circle', color: 'danger' },
+} as const;
+
+export interface ToastOptions {
+  message: string;
+  tone?: keyof typeof toastIcons;
+  action?: Action;
+}
+
+interface ToastApi {
+  showToast: (toast: ToastOptions) => void;
+}
+
+const ToastContext = createContext<ToastApi | null>(null);
+
+export function useToast(): ToastApi {
+  const toastApi = useContext(ToastContext);
+  if (!toastApi) throw new Error('useToast requires a ToastProvider ancestor');
+  return toastApi;
+}
+
+function Toast({
+  message,
+  tone = 'success',
+  action,
+  onDismiss,
+}: ToastOptions & { onDismiss: () => void }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, { justifyContent: 'flex-end' }]}
+    >
+      <View
+        role="status"
+        pointerEvents={action ? 'auto' : 'none'}
+        className="mx-gutter"
+        style={{ marginBottom: insets.bottom + bottomOffset }}
+      >
+        <InverseSurface className="min-h-control flex-row items-center gap-3 rounded-field px-4">
+          <Icon {...toastIcons[tone]} />
+          <Text variant="label" className="flex-1 py-3">
+            {message}
+          </Text>
+          {action && (
+            <TextButton
+              label={action.label}
+              color="primary"
+              onPress={() => {
+                onDismiss();
+                action.onPress();
+              }}
+            />
+          )}
+        </InverseSurface>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Shows one toast at a time; a new one replaces it. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const toastApi = useMemo(() => ({ showToast: setToast }), []);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action || toast.tone === 'danger' ? longDurationMs : shortDurationMs;
+    const timeout = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  return (
+    <ToastContext.Provider value={toastApi}>
+      {children}
+      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext.Provider>
+  );
+}

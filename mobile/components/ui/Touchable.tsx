@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+
+/** The base of every control: a button that dims while it is pressed. */
+export function Touchable({ className = '', ...pressableProps }: PressableProps): ReactElement {
+  return (
+    <Pressable role="button" className={`active:opacity-60 ${className}`} {...pressableProps} />
+  );
+}
