@@ -1,5 +1,7 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 export interface DateTimePickerProps {
@@ -17,22 +19,49 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
-/** An inline calendar or time wheel on iOS. On Android, mounting it opens the system dialog. */
-export function DeviceDateTimePicker({
+/** The library's Android component resets the open dialog to `value` whenever its parent renders. */
+function AndroidDialog({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onDismiss,
+}: DateTimePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      onDismiss,
+      onValueChange: (_, date) => onChange(date),
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function InlinePicker({
   label,
   isDark,
   onChange,
   ...pickerProps
 }: DateTimePickerProps): ReactElement {
-  const iosDisplay = pickerProps.mode === 'date' ? 'inline' : 'spinner';
   return (
     <NativeDateTimePicker
       {...pickerProps}
       accessibilityLabel={label}
-      display={Platform.OS === 'ios' ? iosDisplay : 'default'}
+      display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
       themeVariant={isDark ? 'dark' : 'light'}
       style={{ alignSelf: 'center' }}
       onValueChange={(_, date) => onChange(date)}
     />
   );
 }
+
+/** An inline calendar or time wheel on iOS. On Android, mounting it opens the system dialog. */
+export const DeviceDateTimePicker = Platform.OS === 'android' ? AndroidDialog : InlinePicker;

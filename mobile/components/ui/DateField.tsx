@@ -1,4 +1,4 @@
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -126,7 +126,7 @@ export function DateField({
 
 /** Parses `time` on a fixed day that has no daylight saving transition. */
 function parseTime(time: string): Date {
-  return parse(time, 'HH:mm', new Date(2000, 0, 1));
+  return new Date(`2000-01-01T${time}:00`);
 }
 
 /** `value` is a 24-hour `HH:mm` time. */

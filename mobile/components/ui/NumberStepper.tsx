@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { parseDecimal } from '@/lib/numbers';
+import { clampValue, parseDecimal, roundToDecimals } from '@/lib/numbers';
 import { useServices } from '@/services';
 
 import { IconButton } from './Button';
@@ -37,7 +37,7 @@ export function NumberStepper({
 
   function commitValue(nextValue: number): void {
     // Rounding removes the binary error of fractional steps.
-    onChange(Math.min(max, Math.max(min, Number(nextValue.toFixed(2)))));
+    onChange(clampValue(roundToDecimals(nextValue, 2), min, max));
   }
 
   function stepValue(delta: number): void {

@@ -3,6 +3,8 @@ import { View, type ViewProps } from 'react-native';
 import { Bar, Circle } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { clampValue } from '@/lib/numbers';
+
 import { useTheme } from './ThemeProvider';
 
 interface ProgressProps {
@@ -30,7 +32,7 @@ function useProgressIndicator({ label, progress, color }: ProgressProps): Progre
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [isFilled, setIsFilled] = useState(isMotionReduced);
-  const fraction = Math.min(1, Math.max(0, progress));
+  const fraction = clampValue(progress, 0, 1);
   return {
     containerProps: {
       accessible: true,

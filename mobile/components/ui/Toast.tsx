@@ -2,7 +2,6 @@ import {
   createContext,
   useContext,
   useEffect,
-  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -32,16 +31,14 @@ export interface ToastOptions {
   action?: Action;
 }
 
-interface ToastApi {
-  showToast: (toast: ToastOptions) => void;
-}
+type ShowToast = (toast: ToastOptions) => void;
 
-const ToastContext = createContext<ToastApi | null>(null);
+const ToastContext = createContext<ShowToast | null>(null);
 
-export function useToast(): ToastApi {
-  const toastApi = useContext(ToastContext);
-  if (!toastApi) throw new Error('useToast requires a ToastProvider ancestor');
-  return toastApi;
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
+  return showToast;
 }
 
 function Toast({
@@ -87,7 +84,6 @@ function Toast({
 /** Shows one toast at a time; a new one replaces it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const toastApi = useMemo(() => ({ showToast: setToast }), []);
 
   useEffect(() => {
     if (!toast) return;
@@ -98,7 +94,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [toast]);
 
   return (
-    <ToastContext.Provider value={toastApi}>
+    <ToastContext.Provider value={setToast}>
       {children}
       {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
     </ToastContext.Provider>

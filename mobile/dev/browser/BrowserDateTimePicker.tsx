@@ -1,4 +1,5 @@
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import type { ReactElement } from 'react';
 
 import type { DateTimePickerProps } from '@/services/dateTimePicker';
@@ -19,13 +20,13 @@ export function BrowserDateTimePicker({
   return (
     <input
       type={mode}
+      required
       aria-label={label}
       defaultValue={format(value, pattern)}
       min={minimumDate && format(minimumDate, pattern)}
       max={maximumDate && format(maximumDate, pattern)}
       onChange={({ target }) => {
-        const date = parse(target.value, pattern, value);
-        if (target.validity.valid && isValid(date)) onChange(date);
+        if (target.validity.valid) onChange(parse(target.value, pattern, value));
       }}
       style={{
         padding: 14,
