@@ -1,0 +1,14 @@
+export { getIngredientByInci, getIngredients } from './library';
+export { matchIngredient, matchText } from './matchSensitivities';
+export { findIngredient } from './nameIndex';
+export { buildNameKey } from './normalize';
+export {
+  addSensitivities,
+  describeCoverage,
+  resolveSensitivity,
+  splitSensitivities,
+  type ResolvedSensitivity,
+} from './resolveSensitivity';
+export { findSimilarIngredients, searchIngredients, type SearchResult } from './search';
+export type { Ingredient, IngredientFunction, SensitivityGroup } from './types';
+export { getFunctions, getGroups, INGREDIENT_FUNCTIONS, SENSITIVITY_GROUPS } from './vocabulary';
