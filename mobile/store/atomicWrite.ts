@@ -17,6 +17,10 @@ function getChunkKey(index: number): string {
   return `${JOURNAL_KEY}:${index}`;
 }
 
+export function isJournalKey(key: string): boolean {
+  return key.startsWith(JOURNAL_KEY);
+}
+
 async function applyWrites(writes: readonly StorageWrite[]): Promise<void> {
   const removedKeys = writes.filter(([, value]) => value === null).map(([key]) => key);
   const pairs = writes.filter((write): write is [string, string] => write[1] !== null);

@@ -13,6 +13,8 @@ export interface Collection<T extends BaseRecord = BaseRecord, Field extends str
   /** Part of every storage key and of the sync protocol: renaming it needs a migration. */
   name: string;
   schema: z.ZodType<T>;
+  /** What users call these records, where the app lists what it will upload or delete. */
+  label?: { singular: string; plural: string };
   /** Deleting the returned record deletes this one too. */
   getParent?(record: T): RecordReference | null;
   /** Notes. When two phones change one, sync keeps both texts. */
@@ -37,7 +39,10 @@ export function getField(record: BaseRecord, field: string): unknown {
   return Reflect.get(record, field);
 }
 
-export function getPhotoPath(collection: Collection, record: BaseRecord | null): string | null {
+export function getRecordPhotoPath(
+  collection: Collection,
+  record: BaseRecord | null,
+): string | null {
   const path = record && collection.photoFields && getField(record, collection.photoFields.uri);
   return typeof path === 'string' ? path : null;
 }

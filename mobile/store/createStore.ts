@@ -10,14 +10,18 @@ import type { AxiosInstance } from 'axios';
 import type { Services } from '@/services';
 
 import type { Collection, CollectionRegistry } from './collection';
+import { credentialsSlice, type CredentialsState } from './credentialsSlice';
 import { deviceSlice, type DeviceState } from './deviceSlice';
 import { createMutex, type RunExclusive } from './mutex';
 import { photoDeletions } from './photoReferences';
 import { recordsReducer, type RecordsState } from './recordsReducer';
+import { syncSlice, type SyncState } from './syncSlice';
 
 export interface RootState {
   device: DeviceState;
   records: RecordsState;
+  credentials: CredentialsState;
+  sync: SyncState;
 }
 
 export interface ThunkDependencies {
@@ -53,7 +57,12 @@ export function createStore({ services, api, collections }: StoreOptions): AppSt
     runExclusive: createMutex(),
   };
   return configureStore({
-    reducer: { device: deviceSlice.reducer, records: recordsReducer },
+    reducer: {
+      device: deviceSlice.reducer,
+      records: recordsReducer,
+      credentials: credentialsSlice.reducer,
+      sync: syncSlice.reducer,
+    },
     // Both checks would traverse every record on every action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

@@ -2,7 +2,7 @@ export { countDescendants } from './cascade';
 export { deleteRecord, patchRecord, putRecord, type RecordChange } from './changes';
 export {
   defineCollection,
-  getPhotoPath,
+  getRecordPhotoPath,
   type BaseRecord,
   type Collection,
   type RecordReference,
@@ -25,3 +25,24 @@ export { useAppDispatch, useAppSelector, useAppStore, useRecord, useRecords } fr
 export { openStorage, saveAppearance } from './openStorage';
 export { selectOwnerId, selectQuarantinedCount, selectRecord, selectRecords } from './selectors';
 export { GUEST_OWNER_ID } from './storageFormat';
+
+// For the account and sync features.
+export { formatReference, getField, type CollectionRegistry } from './collection';
+export { credentialsChanged, suspensionChanged, type Credentials } from './credentialsSlice';
+export { createMutex } from './mutex';
+export { eraseActiveOwner } from './eraseActiveOwner';
+export { readRecordOfEachOwner, switchOwner } from './owners';
+export { collectPhotoPaths, getEntryPhotoPath, photoDeletions } from './photoReferences';
+export type { RecordsState } from './recordsReducer';
+export { getEntry, listEntries } from './recordTables';
+export { selectCredentials } from './selectors';
+export { splitIntoChunks } from './splitIntoChunks';
+export { parseRecordData, type PendingChange, type RecordEntry } from './storageFormat';
+export {
+  pageReceived,
+  syncRequested,
+  syncTaskChanged,
+  type SyncState,
+  type SyncTaskName,
+} from './syncSlice';
+export { deleteUnreferencedPhotos, editEntry, planPut, writeEntries } from './writeEntries';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineCollection, getPhotoPath, type CollectionRegistry } from './collection';
+import { defineCollection, getRecordPhotoPath, type CollectionRegistry } from './collection';
 import type { RecordTables } from './recordTables';
 import type { RecordEntry } from './storageFormat';
 
@@ -16,7 +16,7 @@ export function getEntryPhotoPath(
   entry: RecordEntry,
 ): string | null {
   const collection = collections.get(entry.collection);
-  return collection ? getPhotoPath(collection, entry.data) : null;
+  return collection ? getRecordPhotoPath(collection, entry.data) : null;
 }
 
 export function collectPhotoPaths(
@@ -27,7 +27,7 @@ export function collectPhotoPaths(
   for (const collection of collections.values()) {
     if (!collection.photoFields) continue;
     tables[collection.name]?.forEach((record) => {
-      const path = getPhotoPath(collection, record);
+      const path = getRecordPhotoPath(collection, record);
       if (path !== null) paths.add(path);
     });
   }

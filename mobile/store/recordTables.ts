@@ -28,3 +28,7 @@ export function updateTables<T>(
 export function getEntry(tables: EntryTables, { collection, id }: RecordReference): RecordEntry {
   return tables[collection]?.get(id) ?? { collection, id, data: null, version: 0, pending: null };
 }
+
+export function listEntries(tables: EntryTables): RecordEntry[] {
+  return Object.values(tables).flatMap((table) => Array.from(table?.values() ?? []));
+}

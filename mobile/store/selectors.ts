@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { BaseRecord, Collection } from './collection';
 import type { RootState } from './createStore';
+import type { Credentials } from './credentialsSlice';
 
 const listRecords = weakMapMemoize(
   (table: ReadonlyMap<string, BaseRecord> | undefined): readonly BaseRecord[] =>
@@ -34,4 +35,10 @@ export function selectOwnerId(state: RootState): string {
 
 export function selectQuarantinedCount(state: RootState): number {
   return state.records.quarantinedCount;
+}
+
+/** The credentials that requests may use now. Never those of an account other than the owner. */
+export function selectCredentials({ credentials, records }: RootState): Credentials | null {
+  const isUsable = !credentials.isSuspended && credentials.current?.accountId === records.ownerId;
+  return isUsable ? credentials.current : null;
 }

@@ -49,6 +49,11 @@ export function getQuarantinePrefix(ownerId: string): string {
   return `quarantine:${ownerId}:`;
 }
 
+/** Returns `undefined` for a device-wide key. */
+export function getKeyOwnerId(key: string): string | undefined {
+  return /^(?:record|quarantine):([^:]+):/.exec(key)?.[1];
+}
+
 export function getRecordKey(ownerId: string, reference: RecordReference): string {
   return getRecordPrefix(ownerId) + formatReference(reference);
 }

@@ -2,12 +2,17 @@ import { deletePhotoFiles } from '@/lib/photoFiles';
 
 import { writeAtomically } from './atomicWrite';
 import { findDescendants } from './cascade';
-import { formatReference, type BaseRecord, type CollectionRegistry } from './collection';
+import {
+  formatReference,
+  type BaseRecord,
+  type Collection,
+  type CollectionRegistry,
+} from './collection';
 import type { AppThunk } from './createStore';
 import { collectPhotoPaths, getEntryPhotoPath, photoDeletions } from './photoReferences';
 import { entriesWritten, recordsReducer, type RecordsState } from './recordsReducer';
 import { getEntry } from './recordTables';
-import { serializeEntry, type RecordEntry } from './storageFormat';
+import { GUEST_OWNER_ID, serializeEntry, type RecordEntry } from './storageFormat';
 
 function mayExistOnServer(entry: RecordEntry): boolean {
   return entry.version > 0 || entry.pending?.sent !== undefined;
@@ -17,6 +22,15 @@ function mayExistOnServer(entry: RecordEntry): boolean {
 export function editEntry(entry: RecordEntry, data: BaseRecord | null): RecordEntry {
   if (data === null && !mayExistOnServer(entry)) return { ...entry, data, pending: null };
   return { ...entry, data, pending: entry.pending ?? { base: entry.data } };
+}
+
+/** Returns the entry that stores `record`, for a caller of `writeEntries` or `switchOwner`. */
+export function planPut<T extends BaseRecord>(
+  state: RecordsState,
+  collection: Collection<T>,
+  record: NoInfer<T>,
+): RecordEntry {
+  return editEntry(getEntry(state.entries, { collection: collection.name, id: record.id }), record);
 }
 
 function addCascadedDeletions(
@@ -51,7 +65,8 @@ export function deleteUnreferencedPhotos(paths: readonly string[]): AppThunk<Pro
 /**
  * The single write path for records. `planEntries` runs after every earlier write, on the current
  * state. Its entries and the deletions they cascade to go to storage first, then to Redux.
- * Rejects if `ownerId` is no longer the active owner.
+ * Rejects if `ownerId` is an account that is no longer active. A guest's write follows the guest's
+ * data into the account that it joined.
  */
 export function writeEntries(
   ownerId: string,
@@ -62,7 +77,7 @@ export function writeEntries(
       const { records: state, device } = getState();
       if (device.storageStatus !== 'ready')
         throw new Error(`Storage is not open: status=${device.storageStatus}`);
-      if (state.ownerId !== ownerId)
+      if (ownerId !== state.ownerId && ownerId !== GUEST_OWNER_ID)
         throw new Error('Write cancelled: ownerId is not the active owner');
 
       const entries = [...addCascadedDeletions(collections, state, planEntries(state))];
@@ -74,13 +89,7 @@ export function writeEntries(
         const path = getEntryPhotoPath(collections, previous);
         if (path === null || path === getEntryPhotoPath(collections, entry)) continue;
         releasedPaths.push(path);
-        if (mayExistOnServer(previous)) {
-          entries.push(
-            editEntry(getEntry(state.entries, { collection: photoDeletions.name, id: path }), {
-              id: path,
-            }),
-          );
-        }
+        if (mayExistOnServer(previous)) entries.push(planPut(state, photoDeletions, { id: path }));
       }
 
       await writeAtomically(entries.map((entry) => serializeEntry(ownerId, entry)));

@@ -1,0 +1,5 @@
+export { AccountSection } from './components/AccountSection';
+export { accountFeature } from './feature';
+export { useSession } from './hooks/useSession';
+export { restoreSession } from './restoreSession';
+export { selectSession, type Session } from './session';

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { selectIsBackupEnabled } from '@/features/sync';
+import { useAppStore } from '@/store';
+
+import { BackupConsentStep } from '../components/BackupConsentStep';
+import { CodeStep } from '../components/CodeStep';
+import { EmailStep } from '../components/EmailStep';
+import { RestoreStep } from '../components/RestoreStep';
+import { useSession } from '../hooks/useSession';
+import { resetToFirstRoute } from '../resetToFirstRoute';
+import { requestSignInCode, signIn } from '../signIn';
+
+const RESEND_INTERVAL_MS = 60_000;
+
+type Step = 'email' | 'code' | 'consent' | 'restore';
+
+/** Returns to the screen that opened it, which stays mounted underneath. */
+export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const session = useSession();
+  const [step, setStep] = useState<Step>('email');
+  const [sentCode, setSentCode] = useState({ email: session.email ?? '', resendAtMs: 0 });
+
+  const closeScreen = useCallback((): void => {
+    if (!navigation.isFocused()) return;
+    // Welcome leaves the stack when a restored profile arrives.
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.dispatch(resetToFirstRoute);
+  }, [navigation]);
+
+  async function sendCode(email: string): Promise<void> {
+    const isAlreadySent = email === sentCode.email && Date.now() < sentCode.resendAtMs;
+    if (!isAlreadySent) {
+      await store.dispatch(requestSignInCode(email));
+      setSentCode({ email, resendAtMs: Date.now() + RESEND_INTERVAL_MS });
+    }
+    setStep('code');
+  }
+
+  async function verifyCode(code: string): Promise<void> {
+    await store.dispatch(signIn(sentCode.email, code));
+    setSentCode({ ...sentCode, resendAtMs: 0 });
+    const needsConsent = session.status === 'guest' && !selectIsBackupEnabled(store.getState());
+    setStep(needsConsent ? 'consent' : 'restore');
+  }
+
+  if (session.isSignedIn && step === 'consent') return <BackupConsentStep onDone={closeScreen} />;
+  if (session.isSignedIn && step === 'restore') return <RestoreStep onDone={closeScreen} />;
+  if (step === 'code') {
+    return (
+      <CodeStep
+        {...sentCode}
+        onSubmit={verifyCode}
+        onResend={() => sendCode(sentCode.email)}
+        onBack={() => setStep('email')}
+      />
+    );
+  }
+  return <EmailStep initialEmail={sentCode.email} onSubmit={sendCode} />;
+}

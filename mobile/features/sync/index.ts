@@ -1,0 +1,11 @@
+export { formatPendingWork } from './backupStatus';
+export { selectIsBackupEnabled } from './collections';
+export { BackupRow } from './components/BackupRow';
+export { DataSummary } from './components/DataSummary';
+export { syncFeature } from './feature';
+export { planGuestDataJoin } from './guestData';
+export { useDownloadPhoto } from './hooks/useDownloadPhoto';
+export { useSaveBackupSetting } from './hooks/useSaveBackupSetting';
+export { countPendingWork, hasPendingWork, type PendingWork } from './pendingWork';
+export { downloadPhoto } from './photos/downloadPhoto';
+export { createRequestConfig, formatAuthorization } from './syncContext';

@@ -1,0 +1,134 @@
+import isEqual from 'fast-deep-equal';
+
+import type { BaseRecord, Collection, PendingChange } from '@/store';
+
+type Fields = Partial<Record<string, unknown>>;
+
+/** A value's common ancestor (`undefined` if there is none), this phone's value and the server's. */
+interface Versions<T> {
+  base: T | undefined;
+  local: T;
+  remote: T;
+}
+
+type MergeRules = Pick<Collection, 'textFields' | 'setFields'>;
+
+function isObject(value: unknown): value is Fields {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function isItemList(value: unknown): value is BaseRecord[] {
+  return (
+    Array.isArray(value) && value.every((item) => isObject(item) && typeof item.id === 'string')
+  );
+}
+
+function isBlank(value: unknown): boolean {
+  return value === undefined || value === null || value === '' || isEqual(value, []);
+}
+
+function countCommonPrefix(first: readonly string[], second: readonly string[]): number {
+  const index = first.findIndex((line, lineIndex) => line !== second[lineIndex]);
+  return index === -1 ? first.length : index;
+}
+
+/** Keeps every line of both texts. Lines that both start or end with appear once. */
+export function mergeTexts(local: string, remote: string): string {
+  if (local === '' || remote === '') return local + remote;
+  const localLines = local.split('\n');
+  const remoteLines = remote.split('\n');
+  const prefixLength = countCommonPrefix(localLines, remoteLines);
+  const suffixLength = countCommonPrefix(
+    localLines.slice(prefixLength).reverse(),
+    remoteLines.slice(prefixLength).reverse(),
+  );
+  return [
+    ...remoteLines.slice(0, remoteLines.length - suffixLength),
+    ...localLines.slice(prefixLength),
+  ].join('\n');
+}
+
+/** Keeps what either side added and drops what either side removed, in the order of `remote`. */
+function mergeSets<T>({ base = [], local, remote }: Versions<readonly T[]>): T[] {
+  return [...new Set([...remote, ...local])].filter(
+    (item) => !base.includes(item) || (local.includes(item) && remote.includes(item)),
+  );
+}
+
+function mergeItemLists({ base = [], local, remote }: Versions<readonly BaseRecord[]>): unknown[] {
+  const listIds = (items: readonly BaseRecord[]): string[] => items.map((item) => item.id);
+  const baseIds = listIds(base);
+  const localIds = listIds(local);
+  const remoteIds = listIds(remote);
+  const isReorderedLocally = !isEqual(
+    localIds.filter((id) => baseIds.includes(id)),
+    baseIds.filter((id) => localIds.includes(id)),
+  );
+  const ids = isReorderedLocally
+    ? mergeSets({ base: baseIds, local: remoteIds, remote: localIds })
+    : mergeSets({ base: baseIds, local: localIds, remote: remoteIds });
+
+  return ids.map((id) => {
+    const hasId = (item: BaseRecord): boolean => item.id === id;
+    return mergeValues({
+      base: base.find(hasId),
+      local: local.find(hasId),
+      remote: remote.find(hasId),
+    });
+  });
+}
+
+function mergeValues({ base, local, remote }: Versions<unknown>, kind?: 'text' | 'set'): unknown {
+  if (isEqual(local, base) || isEqual(local, remote)) return remote;
+  if (isEqual(remote, base)) return local;
+
+  if (kind === 'text') return mergeTexts(String(local ?? ''), String(remote ?? ''));
+  if (kind === 'set' && Array.isArray(local) && Array.isArray(remote)) {
+    return mergeSets<unknown>({ base: Array.isArray(base) ? base : undefined, local, remote });
+  }
+  if (isItemList(local) && isItemList(remote)) {
+    return mergeItemLists({ base: isItemList(base) ? base : undefined, local, remote });
+  }
+  if (isObject(base) && isObject(local) && isObject(remote))
+    return mergeFields({ base, local, remote });
+  // Without a common ancestor the stored value wins, so a new phone's defaults replace nothing.
+  return base === undefined && !isBlank(remote) ? remote : local;
+}
+
+function getFieldKind(rules: MergeRules, field: string): 'text' | 'set' | undefined {
+  if (rules.textFields?.includes(field)) return 'text';
+  return rules.setFields?.includes(field) ? 'set' : undefined;
+}
+
+function mergeFields({ base, local, remote }: Versions<Fields>, rules: MergeRules = {}): Fields {
+  const merged: Fields = {};
+  for (const field of Object.keys({ ...remote, ...local })) {
+    const versions = { base: base?.[field], local: local[field], remote: remote[field] };
+    const value = mergeValues(versions, getFieldKind(rules, field));
+    if (value !== undefined) merged[field] = value;
+  }
+  return merged;
+}
+
+/** A field that the server holds as it was sent has that value as its ancestor, response or not. */
+function findAncestor({ base, sent }: PendingChange, remote: Fields): Fields {
+  const storedFields = Object.entries(sent ?? {}).filter(([field, value]) =>
+    isEqual(value, remote[field]),
+  );
+  return { ...base, ...Object.fromEntries(storedFields) };
+}
+
+/**
+ * Merges two versions of a record field by field. Where both changed one plain value, `local` wins.
+ * Returns `local` if the combination fails the collection's schema.
+ */
+export function mergeRecords(
+  collection: Collection,
+  pending: PendingChange,
+  local: BaseRecord,
+  remote: BaseRecord,
+): BaseRecord {
+  const base = findAncestor(pending, { ...remote });
+  const merged = mergeFields({ base, local: { ...local }, remote: { ...remote } }, collection);
+  return collection.schema.safeParse(merged).data ?? local;
+}
