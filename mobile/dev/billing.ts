@@ -1,0 +1,6 @@
+import type { Billing } from '@/services';
+import { unavailableBilling } from '@/services/billing';
+
+export function createDevBilling(): Billing {
+  return unavailableBilling;
+}

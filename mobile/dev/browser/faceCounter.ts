@@ -1,0 +1,3 @@
+import type { FaceCounter } from '@/services';
+
+export const browserFaceCounter: FaceCounter = { countFaces: async () => null };

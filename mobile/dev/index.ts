@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/App';
+
+import { createDevServices } from './services';
+
+registerRootComponent(createApp(createDevServices()));

@@ -1,0 +1,1 @@
+export { OnboardingFlow } from './OnboardingFlow';

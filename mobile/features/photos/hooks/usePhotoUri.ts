@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+
+import { useDownloadPhoto } from '@/features/sync';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getThumbnailPath, THUMBNAIL_MAX_SIDE } from '@/lib/photoFiles';
+import { type Services, useServices } from '@/services';
+
+export type PhotoSize = 'thumbnail' | 'full';
+
+export interface PhotoReference {
+  /** The path of the stored file. */
+  uri: string;
+  remoteKey: string | null;
+}
+
+export type PhotoUriState =
+  { status: 'ready'; uri: string } | { status: 'loading' | 'unavailable'; uri?: undefined };
+
+const LOADING: PhotoUriState = { status: 'loading' };
+
+async function loadPhotoUri(
+  { fileStorage, imageEditor }: Services,
+  downloadPhoto: (path: string) => Promise<void>,
+  path: string,
+  size: PhotoSize,
+): Promise<string | null> {
+  const requestedPath = size === 'thumbnail' ? getThumbnailPath(path) : path;
+  const storedUri = await fileStorage.getUri(requestedPath);
+  if (storedUri) return storedUri;
+
+  if (!(await fileStorage.getUri(path))) await downloadPhoto(path);
+  const fullUri = await fileStorage.getUri(path);
+  if (size === 'full' || !fullUri) return fullUri;
+
+  const thumbnail = await imageEditor.resizeImage(fullUri, THUMBNAIL_MAX_SIDE);
+  await fileStorage.importFile(thumbnail.uri, requestedPath);
+  return fileStorage.getUri(requestedPath);
+}
+
+/** Resolves a stored photo to a URI, and downloads it first if another phone took it. */
+export function usePhotoUri(
+  { uri: path, remoteKey }: PhotoReference,
+  size: PhotoSize,
+): PhotoUriState {
+  const services = useServices();
+  const downloadPhoto = useDownloadPhoto();
+  const isOnline = useIsOnline();
+  const [result, setResult] = useState<{ path: string; state: PhotoUriState }>();
+
+  // `isOnline` and `remoteKey` are dependencies so that a failed download is tried again.
+  useEffect(() => {
+    let isCurrent = true;
+    void loadPhotoUri(services, downloadPhoto, path, size)
+      .catch(() => null)
+      .then((uri) => {
+        if (!isCurrent) return;
+        setResult({ path, state: uri ? { status: 'ready', uri } : { status: 'unavailable' } });
+      });
+    return () => {
+      isCurrent = false;
+    };
+  }, [downloadPhoto, isOnline, path, remoteKey, services, size]);
+
+  return result?.path === path ? result.state : LOADING;
+}

@@ -1,0 +1,2 @@
+export { BRAND_HTML, buildPdfFileName, type PdfDocument, renderPdfDocument } from './document';
+export { Html, html } from './html';

@@ -1,0 +1,44 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { BACKEND_DIRECTORY } from './environment';
+
+type Variables = Record<string, string>;
+
+export function spawnCargo(args: string[], variables: Variables = {}): ChildProcess {
+  return spawn('cargo', args, {
+    cwd: BACKEND_DIRECTORY,
+    env: { ...process.env, ...variables },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+export function spawnDevServer(variables: Variables = {}): ChildProcess {
+  return spawnCargo(['run', '--locked', '--example', 'dev-server'], variables);
+}
+
+/** Expo runs offline: nothing here needs its servers, and it fails when it cannot reach them. */
+export function spawnExpo(
+  projectDirectory: string,
+  args: string[],
+  variables: Variables = {},
+): ChildProcess {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: projectDirectory,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...variables },
+    stdio: 'inherit',
+  });
+}
+
+export async function waitForSuccess(child: ChildProcess): Promise<void> {
+  const [exitCode] = await once(child, 'exit');
+  if (exitCode !== 0) throw new Error(`${child.spawnargs.join(' ')} failed: exitCode=${exitCode}`);
+}
+
+/** Runs a script's main function, and reports its failure in one line. */
+export function runScript(main: () => Promise<void>): void {
+  main().catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  });
+}
