@@ -2,12 +2,12 @@ import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import type { FontSource } from 'expo-font';
 
 /** One family per weight, because Android does not select a runtime font by `fontWeight`. */
-export const fontAssets: Record<string, FontSource> = {
+export const textFontAssets: Record<string, number> = {
   'Poppins-Regular': Poppins_400Regular,
   'Poppins-Medium': Poppins_500Medium,
   'Poppins-SemiBold': Poppins_600SemiBold,
-  Ionicons,
 };
+
+export const fontAssets: Record<string, number> = { ...textFontAssets, Ionicons };

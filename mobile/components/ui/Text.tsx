@@ -20,6 +20,7 @@ const variants = {
   label: 'font-medium text-[13px] leading-[19px]',
   secondary: 'font-regular text-[13px] leading-[19px]',
   caption: 'font-regular text-[12px] leading-[18px]',
+  tabLabel: 'font-regular text-[11px] leading-[16px]',
   badge: 'font-semibold text-[11px] leading-[16px]',
   overline: 'font-semibold text-[11px] uppercase leading-[16px] tracking-[0.8px]',
 };
