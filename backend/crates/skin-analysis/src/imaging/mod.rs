@@ -1,0 +1,7 @@
+//! Image primitives that know nothing about faces.
+
+pub mod decoding;
+pub mod geometry;
+pub mod hessian;
+pub mod plane;
+pub mod resampling;

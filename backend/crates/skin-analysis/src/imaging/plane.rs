@@ -1,0 +1,156 @@
+use std::ops::{Index, IndexMut, Sub};
+
+use super::geometry::Point;
+
+/// A row-major grid with one value for each pixel.
+#[derive(Clone, Debug)]
+pub struct Plane<T = f32> {
+    width: usize,
+    values: Vec<T>,
+}
+
+impl<T: Copy> Plane<T> {
+    pub fn new(width: usize, values: Vec<T>) -> Self {
+        Self { width, values }
+    }
+
+    pub fn width(&self) -> usize {
+        self.width
+    }
+
+    pub fn height(&self) -> usize {
+        self.values.len() / self.width
+    }
+
+    pub fn values(&self) -> &[T] {
+        &self.values
+    }
+
+    /// Returns the center of the pixel at `index`.
+    pub fn get_position(&self, index: usize) -> Point {
+        Point::from_pixel(index % self.width, index / self.width)
+    }
+
+    /// Returns the index of the pixel that contains `point`, or `None` outside the plane.
+    pub fn get_index(&self, point: Point) -> Option<usize> {
+        let is_inside = (0.0..self.width as f32).contains(&point.x)
+            && (0.0..self.height() as f32).contains(&point.y);
+        is_inside.then(|| point.y as usize * self.width + point.x as usize)
+    }
+
+    pub fn map<U: Copy>(&self, transform: impl Fn(T) -> U) -> Plane<U> {
+        Plane::new(
+            self.width,
+            self.values.iter().copied().map(transform).collect(),
+        )
+    }
+
+    /// Returns a plane of the same size with `get_value(index)` at each index.
+    pub fn map_indices<U: Copy>(&self, get_value: impl Fn(usize) -> U) -> Plane<U> {
+        Plane::new(self.width, (0..self.values.len()).map(get_value).collect())
+    }
+}
+
+impl Plane {
+    /// Applies a Gaussian filter with a standard deviation of `sigma` pixels.
+    pub fn blur(&self, sigma: f32) -> Self {
+        let radius = (3.0 * sigma).ceil() as usize;
+        let kernel: Vec<f32> = (0..=2 * radius)
+            .map(|tap| (-0.5 * ((tap as f32 - radius as f32) / sigma).powi(2)).exp())
+            .collect();
+        let total: f32 = kernel.iter().sum();
+        let kernel: Vec<f32> = kernel.iter().map(|weight| weight / total).collect();
+        self.filter_separably(&kernel, |sum, value| sum + value)
+    }
+
+    /// Replaces each non-negative value with the maximum within `radius` pixels on each axis.
+    pub fn dilate(&self, radius: usize) -> Self {
+        self.filter_separably(&vec![1.0; 2 * radius + 1], f32::max)
+    }
+
+    /// Folds the weighted neighbors along columns, then along rows, replicating the border.
+    fn filter_separably(&self, kernel: &[f32], combine: impl Fn(f32, f32) -> f32) -> Self {
+        let (width, radius, last_row) = (self.width, kernel.len() / 2, self.height() - 1);
+        let accumulate = |target: &mut [f32], source: &[f32], weight: f32| {
+            for (result, value) in target.iter_mut().zip(source) {
+                *result = combine(*result, value * weight);
+            }
+        };
+        let mut values = vec![0.0; self.values.len()];
+        let mut padded_row = vec![0.0; width + 2 * radius];
+        for (row, output_row) in values.chunks_exact_mut(width).enumerate() {
+            padded_row.fill(0.0);
+            for (tap, &weight) in kernel.iter().enumerate() {
+                let source_row = (row + tap).saturating_sub(radius).min(last_row);
+                let source = &self.values[source_row * width..];
+                accumulate(&mut padded_row[radius..radius + width], source, weight);
+            }
+            let (first, last) = (padded_row[radius], padded_row[radius + width - 1]);
+            padded_row[..radius].fill(first);
+            padded_row[radius + width..].fill(last);
+            for (tap, &weight) in kernel.iter().enumerate() {
+                accumulate(output_row, &padded_row[tap..], weight);
+            }
+        }
+        Self::new(width, values)
+    }
+
+    /// Returns the `fraction` quantile of the values at `indices`, or 0 when there are none.
+    pub fn calculate_quantile(&self, indices: &[usize], fraction: f32) -> f32 {
+        let mut samples: Vec<f32> = indices.iter().map(|&index| self[index]).collect();
+        let Some(last_rank) = samples.len().checked_sub(1) else {
+            return 0.0;
+        };
+        let rank = (last_rank as f32 * fraction) as usize;
+        *samples.select_nth_unstable_by(rank, f32::total_cmp).1
+    }
+
+    pub fn calculate_sum(&self, indices: &[usize]) -> f32 {
+        indices.iter().map(|&index| self[index]).sum()
+    }
+
+    /// Returns the mean of the values at `indices`, or 0 when there are none.
+    pub fn calculate_mean(&self, indices: &[usize]) -> f32 {
+        self.calculate_sum(indices) / indices.len().max(1) as f32
+    }
+}
+
+impl<T> Index<usize> for Plane<T> {
+    type Output = T;
+
+    fn index(&self, index: usize) -> &T {
+        &self.values[index]
+    }
+}
+
+impl<T> IndexMut<usize> for Plane<T> {
+    fn index_mut(&mut self, index: usize) -> &mut T {
+        &mut self.values[index]
+    }
+}
+
+impl Sub for &Plane {
+    type Output = Plane;
+
+    fn sub(self, other: Self) -> Plane {
+        self.map_indices(|index| self[index] - other[index])
+    }
+}
+
+/// A soft threshold: 0 up to `start`, 1 from `end`, and linear between them. Unlike a hard
+/// threshold, it keeps a small change in the photo from causing a jump in a score.
+#[derive(Clone, Copy)]
+pub struct Ramp {
+    pub start: f32,
+    pub end: f32,
+}
+
+impl Ramp {
+    pub const fn new(start: f32, end: f32) -> Self {
+        Self { start, end }
+    }
+
+    pub fn apply(self, value: f32) -> f32 {
+        ((value - self.start) / (self.end - self.start)).clamp(0.0, 1.0)
+    }
+}
