@@ -1,0 +1,104 @@
+//! The ingredient library and its indexes.
+
+mod correction;
+mod spelling;
+mod vocabulary;
+
+use rustc_hash::FxHashMap;
+use serde::Deserialize;
+
+use crate::text::{Token, build_key, tokenize};
+use correction::CorrectionIndex;
+pub(crate) use vocabulary::Vocabulary;
+
+/// An entry of `data/ingredients.json`.
+#[derive(Debug, Clone, PartialEq, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct Ingredient {
+    pub inci: String,
+    pub common_name: String,
+    pub functions: Vec<String>,
+    pub comedogenic: Option<u8>,
+    pub irritant: bool,
+    pub fragrance: bool,
+    pub aliases: Vec<String>,
+    pub groups: Vec<String>,
+}
+
+/// The ingredient that a name refers to.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub(crate) struct NameMatch {
+    pub ingredient_index: usize,
+    pub is_alias: bool,
+    /// Zero for an exact match.
+    pub correction_cost: usize,
+}
+
+pub struct IngredientLibrary {
+    ingredients: Vec<Ingredient>,
+    matches_by_key: FxHashMap<String, NameMatch>,
+    corrections: CorrectionIndex,
+    pub(crate) vocabulary: Vocabulary,
+}
+
+impl IngredientLibrary {
+    pub fn new(ingredients: Vec<Ingredient>) -> Self {
+        let inci_names = ingredients
+            .iter()
+            .enumerate()
+            .map(|(index, ingredient)| (index, &ingredient.inci, false));
+        let aliases = ingredients
+            .iter()
+            .enumerate()
+            .flat_map(|(index, ingredient)| {
+                ingredient
+                    .aliases
+                    .iter()
+                    .map(move |alias| (index, alias, true))
+            });
+
+        let mut matches_by_key = FxHashMap::default();
+        let mut vocabulary = Vocabulary::default();
+        for (ingredient_index, name, is_alias) in inci_names.chain(aliases) {
+            let tokens = tokenize(name);
+            vocabulary.add_name(&tokens, is_alias);
+            matches_by_key
+                .entry(build_key(&tokens))
+                .or_insert(NameMatch {
+                    ingredient_index,
+                    is_alias,
+                    correction_cost: 0,
+                });
+        }
+        let corrections = CorrectionIndex::new(&matches_by_key);
+        Self {
+            ingredients,
+            matches_by_key,
+            corrections,
+            vocabulary,
+        }
+    }
+
+    pub fn from_json(json: &str) -> serde_json::Result<Self> {
+        serde_json::from_str(json).map(Self::new)
+    }
+
+    pub fn ingredients(&self) -> &[Ingredient] {
+        &self.ingredients
+    }
+
+    pub(crate) fn find_exact<'a>(
+        &self,
+        tokens: impl IntoIterator<Item = &'a Token>,
+    ) -> Option<NameMatch> {
+        self.matches_by_key.get(&build_key(tokens)).copied()
+    }
+
+    pub(crate) fn find_corrected(&self, words: &[&str]) -> Option<NameMatch> {
+        self.corrections.find_nearest(words, &self.vocabulary)
+    }
+
+    pub(crate) fn find_damaged(&self, words: &[&str]) -> Option<NameMatch> {
+        self.corrections.find_damaged(words, &self.vocabulary)
+    }
+}

@@ -1,0 +1,7 @@
+mod corrections;
+mod entries;
+mod properties;
+mod separators;
+mod support;
+mod surrounding_text;
+mod synonyms;
