@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import { readValues } from './readValues';
 import { splitIntoChunks } from './splitIntoChunks';
 import type { StorageWrite } from './storageFormat';
 
@@ -32,7 +33,7 @@ export async function rollBackInterruptedWrite(): Promise<void> {
   const chunkCount = Number(await AsyncStorage.getItem(JOURNAL_KEY));
   if (!chunkCount) return;
   const chunkKeys = Array.from({ length: chunkCount }, (_, index) => getChunkKey(index));
-  const chunks = (await AsyncStorage.multiGet(chunkKeys)).flatMap(([, value]) => value ?? []);
+  const chunks = (await readValues(chunkKeys)).flatMap(([, value]) => value ?? []);
   // A missing chunk means that the write had finished and its journal was being removed.
   if (chunks.length === chunkCount) {
     await applyWrites(chunks.flatMap((chunk) => chunkSchema.parse(JSON.parse(chunk))));
@@ -48,7 +49,7 @@ export async function writeAtomically(writes: readonly StorageWrite[]): Promise<
   await rollBackInterruptedWrite();
   if (writes.length <= 1) return applyWrites(writes);
 
-  const previousValues = await AsyncStorage.multiGet(writes.map(([key]) => key));
+  const previousValues = await readValues(writes.map(([key]) => key));
   const chunks = splitIntoChunks(previousValues, WRITES_PER_CHUNK).map(
     (chunk, index): [string, string] => [getChunkKey(index), JSON.stringify(chunk)],
   );

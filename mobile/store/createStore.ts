@@ -43,14 +43,13 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 interface StoreOptions {
   services: Services;
-  api: AxiosInstance;
   collections: readonly Collection[];
 }
 
-export function createStore({ services, api, collections }: StoreOptions): AppStore {
+export function createStore({ services, collections }: StoreOptions): AppStore {
   const extraArgument: ThunkDependencies = {
     services,
-    api,
+    api: services.api,
     collections: new Map(
       [...collections, photoDeletions].map((collection) => [collection.name, collection]),
     ),

@@ -29,7 +29,7 @@ export { GUEST_OWNER_ID } from './storageFormat';
 // For the account and sync features.
 export { formatReference, getField, type CollectionRegistry } from './collection';
 export { credentialsChanged, suspensionChanged, type Credentials } from './credentialsSlice';
-export { createMutex } from './mutex';
+export { sweepOrphanPhotos } from './orphanPhotos';
 export { eraseActiveOwner } from './eraseActiveOwner';
 export { readRecordOfEachOwner, switchOwner } from './owners';
 export { collectPhotoPaths, getEntryPhotoPath, photoDeletions } from './photoReferences';

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { rollBackInterruptedWrite, writeAtomically } from './atomicWrite';
-import { formatReference, type CollectionRegistry } from './collection';
+import { rollBackInterruptedWrite } from './atomicWrite';
+import type { CollectionRegistry } from './collection';
+import { readValues } from './readValues';
 import type { LoadedOwner } from './recordsReducer';
 import {
   getQuarantinePrefix,
@@ -11,7 +12,6 @@ import {
   type RecordEntry,
 } from './storageFormat';
 
-/** Reads an owner's records. One that fails its schema moves, unchanged, to a quarantine key. */
 export async function loadOwner(
   collections: CollectionRegistry,
   ownerId: string,
@@ -20,25 +20,18 @@ export async function loadOwner(
   const recordPrefix = getRecordPrefix(ownerId);
   const quarantinePrefix = getQuarantinePrefix(ownerId);
   const keys = await AsyncStorage.getAllKeys();
-  const pairs = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(recordPrefix)));
+  const pairs = await readValues(keys.filter((key) => key.startsWith(recordPrefix)));
 
   const entries: RecordEntry[] = [];
-  let quarantinedCount = keys.filter((key) => key.startsWith(quarantinePrefix)).length;
+  const unreadableKeys: string[] = [];
   for (const [key, value] of pairs) {
     const reference = parseRecordKey(ownerId, key);
     const collection = collections.get(reference.collection);
     if (!collection) continue;
     const entry = parseEntry(collection, reference.id, value ?? '');
-    if (entry) {
-      entries.push(entry);
-      continue;
-    }
-    const quarantineKey = `${quarantinePrefix}${formatReference(reference)}:${quarantinedCount}`;
-    await writeAtomically([
-      [quarantineKey, value ?? ''],
-      [key, null],
-    ]);
-    quarantinedCount += 1;
+    if (entry) entries.push(entry);
+    else unreadableKeys.push(key);
   }
-  return { ownerId, entries, quarantinedCount };
+  const copyCount = keys.filter((key) => key.startsWith(quarantinePrefix)).length;
+  return { ownerId, entries, unreadableKeys, quarantinedCount: unreadableKeys.length + copyCount };
 }

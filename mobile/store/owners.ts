@@ -4,11 +4,13 @@ import { writeAtomically } from './atomicWrite';
 import type { BaseRecord, Collection } from './collection';
 import type { AppThunk } from './createStore';
 import { loadOwner } from './loadOwner';
+import { addQuarantineCopies } from './quarantine';
+import { readValues } from './readValues';
 import { ownerLoaded, recordsReducer, type RecordsState } from './recordsReducer';
 import { listEntries } from './recordTables';
 import {
   getKeyOwnerId,
-  getQuarantinePrefix,
+  getQuarantineKey,
   getRecordKey,
   GUEST_OWNER_ID,
   OWNER_KEY,
@@ -18,13 +20,23 @@ import {
   type StorageWrite,
 } from './storageFormat';
 
-async function planGuestQuarantineMove(ownerId: string): Promise<StorageWrite[]> {
-  const guestPrefix = getQuarantinePrefix(GUEST_OWNER_ID);
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(guestPrefix));
-  return (await AsyncStorage.multiGet(keys)).flatMap(([key, value]): StorageWrite[] => [
-    [key, null],
-    [getQuarantinePrefix(ownerId) + key, value],
-  ]);
+/** Removes the guest's keys. Values other than those of `guestEntries` go to the account's quarantine. */
+async function planGuestRemoval(
+  guestEntries: readonly RecordEntry[],
+  accountId: string,
+): Promise<StorageWrite[]> {
+  const guestKeys = (await AsyncStorage.getAllKeys()).filter(
+    (key) => getKeyOwnerId(key) === GUEST_OWNER_ID,
+  );
+  const loadedKeys = new Set(guestEntries.map((entry) => getRecordKey(GUEST_OWNER_ID, entry)));
+  const unreadablePairs = await readValues(guestKeys.filter((key) => !loadedKeys.has(key)));
+  return [
+    ...guestKeys.map((key): StorageWrite => [key, null]),
+    ...unreadablePairs.map(([key, value]): StorageWrite => [
+      getQuarantineKey(key.replace(GUEST_OWNER_ID, accountId), Date.now()),
+      value,
+    ]),
+  ];
 }
 
 /**
@@ -48,19 +60,16 @@ export function switchOwner(
       const loaded = await loadOwner(collections, ownerId);
       const entries = planEntries(recordsReducer(undefined, ownerLoaded(loaded)), guestEntries);
 
-      await writeAtomically([
+      const writes: StorageWrite[] = [
         ...entries.map((entry) => serializeEntry(ownerId, entry)),
-        ...guestEntries.map((entry): StorageWrite => [getRecordKey(GUEST_OWNER_ID, entry), null]),
-        ...(movesGuestData ? await planGuestQuarantineMove(ownerId) : []),
+        ...(movesGuestData ? await planGuestRemoval(guestEntries, ownerId) : []),
         [OWNER_KEY, ownerId],
-      ]);
+      ];
+      await writeAtomically(await addQuarantineCopies(writes, loaded.unreadableKeys));
+      const quarantinedCount =
+        loaded.quarantinedCount + (movesGuestData ? previous.quarantinedCount : 0);
       dispatch(
-        ownerLoaded({
-          ownerId,
-          entries: [...loaded.entries, ...entries],
-          quarantinedCount:
-            loaded.quarantinedCount + (movesGuestData ? previous.quarantinedCount : 0),
-        }),
+        ownerLoaded({ ...loaded, quarantinedCount, entries: [...loaded.entries, ...entries] }),
       );
     });
 }

@@ -49,6 +49,10 @@ export function getQuarantinePrefix(ownerId: string): string {
   return `quarantine:${ownerId}:`;
 }
 
+export function getQuarantineKey(recordKey: string, timeMs: number): string {
+  return `${recordKey.replace('record:', 'quarantine:')}:${timeMs}`;
+}
+
 /** Returns `undefined` for a device-wide key. */
 export function getKeyOwnerId(key: string): string | undefined {
   return /^(?:record|quarantine):([^:]+):/.exec(key)?.[1];

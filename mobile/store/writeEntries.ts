@@ -10,6 +10,7 @@ import {
 } from './collection';
 import type { AppThunk } from './createStore';
 import { collectPhotoPaths, getEntryPhotoPath, photoDeletions } from './photoReferences';
+import { addQuarantineCopies } from './quarantine';
 import { entriesWritten, recordsReducer, type RecordsState } from './recordsReducer';
 import { getEntry } from './recordTables';
 import { GUEST_OWNER_ID, serializeEntry, type RecordEntry } from './storageFormat';
@@ -92,7 +93,8 @@ export function writeEntries(
         if (mayExistOnServer(previous)) entries.push(planPut(state, photoDeletions, { id: path }));
       }
 
-      await writeAtomically(entries.map((entry) => serializeEntry(ownerId, entry)));
+      const writes = entries.map((entry) => serializeEntry(state.ownerId, entry));
+      await writeAtomically(await addQuarantineCopies(writes, state.unreadableKeys));
       dispatch(entriesWritten(entries));
       await dispatch(deleteUnreferencedPhotos(releasedPaths));
     });

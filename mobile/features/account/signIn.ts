@@ -37,7 +37,7 @@ async function findDeletedAccountId(accountId: string, email: string): Promise<s
  */
 export function signIn(typedEmail: string, code: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, collections }) => {
-    const response = await api.post<ApiSchemas['SignInResponse']>('/auth/verify', {
+    const response = await api.post<ApiSchemas['NewSession']>('/auth/verify', {
       email: typedEmail,
       code,
     });

@@ -15,6 +15,7 @@ import { selectCheckpoint, syncCheckpoints } from './collections';
 import { countPendingWork, hasPendingWork } from './pendingWork';
 import { syncPhotos } from './photos/syncPhotos';
 import { syncRecords } from './records/syncRecords';
+import { createRetryLoop } from './retryLoop';
 import { createSyncContext } from './syncContext';
 
 const EDIT_DEBOUNCE_MS = 1_000;

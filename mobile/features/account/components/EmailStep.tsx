@@ -17,6 +17,7 @@ import { getErrorMessage, OFFLINE_MESSAGE } from '@/lib/api';
 
 import { useSession } from '../hooks/useSession';
 import { emailFormSchema } from '../signIn';
+import { AccountHeading } from './AccountHeading';
 
 interface EmailStepProps {
   initialEmail: string;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
@@ -94,7 +94,11 @@ export function DeleteDataScreen(): ReactElement {
         cancelLabel="Keep my data"
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
-        onConfirm={() => deletion.mutate()}
+        onConfirm={() =>
+          deletion.mutate(undefined, {
+            onSuccess: () => navigation.dispatch(StackActions.popToTop()),
+          })
+        }
       />
     </Screen>
   );

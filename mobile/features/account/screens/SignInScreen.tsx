@@ -9,7 +9,6 @@ import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
 import { RestoreStep } from '../components/RestoreStep';
 import { useSession } from '../hooks/useSession';
-import { resetToFirstRoute } from '../resetToFirstRoute';
 import { requestSignInCode, signIn } from '../signIn';
 
 const RESEND_INTERVAL_MS = 60_000;
@@ -25,10 +24,7 @@ export function SignInScreen(): ReactElement {
   const [sentCode, setSentCode] = useState({ email: session.email ?? '', resendAtMs: 0 });
 
   const closeScreen = useCallback((): void => {
-    if (!navigation.isFocused()) return;
-    // Welcome leaves the stack when a restored profile arrives.
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.dispatch(resetToFirstRoute);
+    if (navigation.isFocused()) navigation.goBack();
   }, [navigation]);
 
   async function sendCode(email: string): Promise<void> {

@@ -10,7 +10,7 @@ import {
 export interface PendingPhoto {
   entry: RecordEntry;
   path: string;
-  remoteKeyField: string;
+  fields: { uri: string; remoteKey: string };
 }
 
 /** The photos whose record does not hold their server key: new ones and replacements. */
@@ -21,15 +21,15 @@ export function listPendingPhotos(
   const photos: PendingPhoto[] = [];
   for (const collection of collections.values()) {
     if (!collection.photoFields || collection.isLocalOnly) continue;
-    const remoteKeyField = collection.photoFields.remoteKey;
+    const fields = collection.photoFields;
     state.records.entries[collection.name]?.forEach((entry) => {
       const path = getRecordPhotoPath(collection, entry.data);
       if (
         entry.data &&
         path !== null &&
-        getField(entry.data, remoteKeyField) !== getPhotoKey(path)
+        getField(entry.data, fields.remoteKey) !== getPhotoKey(path)
       ) {
-        photos.push({ entry, path, remoteKeyField });
+        photos.push({ entry, path, fields });
       }
     });
   }

@@ -1,8 +1,11 @@
-import { getPhotoKey } from '@/lib/photoFiles';
+import { ApiError } from '@/lib/api';
+import { createId } from '@/lib/ids';
+import { getPhotoKey, getPhotoPath } from '@/lib/photoFiles';
 import {
   collectPhotoPaths,
   commitChanges,
   deleteRecord,
+  deleteUnreferencedPhotos,
   editEntry,
   getEntry,
   getEntryPhotoPath,
@@ -36,24 +39,51 @@ function deleteRemotePhotos(context: SyncContext): AppThunk<Promise<void>> {
   };
 }
 
-function uploadPhoto(
+function patchPhotoRecord(
   context: SyncContext,
-  { entry, path, remoteKeyField }: PendingPhoto,
+  { entry, path }: PendingPhoto,
+  fields: object,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, collections, services: { fileStorage } }) => {
-    const uri = await fileStorage.getUri(path);
-    // Without a file here, the photo was deleted or is another phone's to upload.
-    if (uri === null) return;
-    const key = getPhotoKey(path);
-    await api.put(`/photos/${key}`, await fileStorage.createPhotoForm(uri), context.requestConfig);
-    await dispatch(
+  return (dispatch, _getState, { collections }) =>
+    dispatch(
       writeEntries(context.accountId, (state) => {
         const current = getEntry(state.entries, entry);
         // A photo deleted or replaced during its upload is in `photoDeletions` by now.
         if (!current.data || getEntryPhotoPath(collections, current) !== path) return [];
-        return [editEntry(current, { ...current.data, [remoteKeyField]: key })];
+        return [editEntry(current, { ...current.data, ...fields })];
       }),
     );
+}
+
+/** The server never reuses a deleted key, so a photo that still has a record needs a new one. */
+function assignNewKey(context: SyncContext, photo: PendingPhoto): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { fileStorage } }) => {
+    const newPath = getPhotoPath(createId());
+    await fileStorage.writeFile(newPath, await fileStorage.readBytes(photo.path));
+    await dispatch(patchPhotoRecord(context, photo, { [photo.fields.uri]: newPath })).finally(() =>
+      dispatch(deleteUnreferencedPhotos([newPath])),
+    );
+  };
+}
+
+function uploadPhoto(context: SyncContext, photo: PendingPhoto): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, services: { fileStorage } }) => {
+    const uri = await fileStorage.getUri(photo.path);
+    // Without a file here, the photo was deleted or is another phone's to upload.
+    if (uri === null) return;
+    const key = getPhotoKey(photo.path);
+    try {
+      await api.put(
+        `/photos/${key}`,
+        await fileStorage.createPhotoForm(uri),
+        context.requestConfig,
+      );
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'photo_deleted')
+        return dispatch(assignNewKey(context, photo));
+      throw error;
+    }
+    await dispatch(patchPhotoRecord(context, photo, { [photo.fields.remoteKey]: key }));
   };
 }
 

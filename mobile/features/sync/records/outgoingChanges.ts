@@ -51,7 +51,7 @@ export function listOutgoingEntries(
 export function buildOutgoingChange(
   collections: CollectionRegistry,
   entry: RecordEntry,
-): ApiSchemas['RecordWrite'] {
+): ApiSchemas['PushedChange'] {
   const photoPath = getEntryPhotoPath(collections, entry);
   return {
     collection: entry.collection,

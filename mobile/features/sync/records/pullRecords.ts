@@ -15,7 +15,7 @@ import { selectCheckpoint, syncCheckpoints } from '../collections';
 import type { SyncContext } from '../syncContext';
 import { reconcileEntry } from './reconcile';
 
-type SyncPage = ApiSchemas['SyncPage'];
+type SyncPage = ApiSchemas['PullResponse'];
 
 const PAGE_SIZE = 500;
 

@@ -18,7 +18,7 @@ import type { SyncContext } from '../syncContext';
 import { buildOutgoingChange, getParent } from './outgoingChanges';
 import { acceptRemote, rebaseEntry, reconcileEntry } from './reconcile';
 
-type WriteResult = ApiSchemas['WriteResult'];
+type PushResult = ApiSchemas['PushResult'];
 
 /** The message for each refused record, by `formatReference`. */
 export type Rejections = Map<string, string>;
@@ -32,7 +32,7 @@ function applyResult(
   collections: CollectionRegistry,
   state: RecordsState,
   sentEntry: RecordEntry,
-  { status, version, ...result }: WriteResult,
+  { status, version, ...result }: PushResult,
 ): RecordEntry | null {
   const entry = getEntry(state.entries, sentEntry);
   if (status === 'stored') return rebaseEntry(entry, { version, data: sentEntry.data });
@@ -43,16 +43,10 @@ function applyResult(
 
   const remote = { version, data };
   const wasRecreated = sentEntry.data === null && entry.data === null;
-  if (wasRecreated) return acceptRemote(entry, remote);
-
-  const isParentDeleted = data === null && version <= entry.version;
-  if (isParentDeleted) {
-    // A parent that still exists here is decided by the next pull, and its children with it.
-    const parent = getParent(collections, entry);
-    return parent && getEntry(state.entries, parent).data === null
-      ? acceptRemote(entry, remote)
-      : entry;
-  }
+  const parent = getParent(collections, entry);
+  const isOrphan =
+    data === null && parent !== null && getEntry(state.entries, parent).data === null;
+  if (wasRecreated || isOrphan) return acceptRemote(entry, remote);
   // This request stored nothing, so the pending change is as it was before it.
   return reconcileEntry(collection, { ...entry, pending: sentEntry.pending }, remote);
 }
@@ -83,12 +77,12 @@ function markAsSent(
 function sendEntries(
   context: SyncContext,
   entries: readonly RecordEntry[],
-): AppThunk<Promise<WriteResult[]>> {
+): AppThunk<Promise<PushResult[]>> {
   return async (dispatch, _getState, { api, collections }) => {
     if (entries.length === 0) return [];
     try {
       const changes = entries.map((entry) => buildOutgoingChange(collections, entry));
-      const response = await api.post<ApiSchemas['WriteResults']>(
+      const response = await api.post<ApiSchemas['PushResponse']>(
         '/sync',
         { changes },
         context.requestConfig,

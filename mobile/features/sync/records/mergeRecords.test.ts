@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import { z } from 'zod';
+
+import { defineCollection } from '@/store';
+import { clients, maya } from '@/test/testStore';
+
+import { mergeRecords, mergeTexts } from './mergeRecords';
+
+type Fields = Partial<typeof maya>;
+
+function mergeClients(base: Fields | null, local: Fields, remote: Fields) {
+  return mergeRecords(
+    clients,
+    { base: base && { ...maya, ...base } },
+    { ...maya, ...local },
+    { ...maya, ...remote },
+  );
+}
+
+const routines = defineCollection({
+  name: 'routines',
+  schema: z.object({
+    id: z.string(),
+    steps: z.array(z.object({ id: z.string(), product: z.string() })).max(3),
+  }),
+});
+
+/** A step is written `id` or `id=product`. */
+function buildRoutine(steps: string) {
+  const parseStep = (step: string) => ({
+    id: step.split('=')[0],
+    product: step.split('=')[1] ?? '',
+  });
+  return { id: 'routine', steps: steps.split(' ').map(parseStep) };
+}
+
+test('where both changed one plain value, this phone’s wins', () => {
+  expect(mergeClients({}, { name: 'Local' }, { name: 'Remote' })).toMatchObject({ name: 'Local' });
+});
+
+test('without a common ancestor, stored values win and blanks are filled', () => {
+  expect(
+    mergeClients(null, { name: 'Default', notes: 'Local note' }, { name: 'Stored' }),
+  ).toMatchObject({ name: 'Stored', notes: 'Local note' });
+});
+
+test('a set keeps the additions and removals of both', () => {
+  const merged = mergeClients(
+    { concerns: ['a', 'b', 'c'] },
+    { concerns: ['b', 'c', 'd'] },
+    { concerns: ['a', 'c', 'e'] },
+  );
+  expect(merged).toMatchObject({ concerns: ['c', 'e', 'd'] });
+});
+
+test('a note that both extended has its old lines once', () => {
+  expect(
+    mergeClients({ notes: 'Dry' }, { notes: 'Dry\nPeel' }, { notes: 'Dry\nMask' }),
+  ).toMatchObject({ notes: 'Dry\nMask\nPeel' });
+});
+
+test.each([
+  ['edits to different steps', 'a=gel b', 'a b=oil', 'a=gel b=oil'],
+  ['an addition and a removal', 'a b c', 'b', 'b c'],
+  ['a local reorder and a remote edit', 'b a', 'a=gel b', 'b a=gel'],
+  ['a local edit and a remote reorder', 'a=gel b', 'b a', 'b a=gel'],
+])('a list merged by id keeps %s', (_description, local, remote, expected) => {
+  const merged = mergeRecords(
+    routines,
+    { base: buildRoutine('a b') },
+    buildRoutine(local),
+    buildRoutine(remote),
+  );
+  expect(merged).toEqual(buildRoutine(expected));
+});
+
+test('a combination that fails the schema gives this phone’s record', () => {
+  const local = buildRoutine('a b c');
+  expect(
+    mergeRecords(routines, { base: buildRoutine('a b') }, local, buildRoutine('a b d')),
+  ).toEqual(local);
+});
+
+test('a merged text has every line of both texts, in order', () => {
+  const lines = fc.array(fc.constantFrom('Dry', 'Peel', 'Mask', ' '), {
+    minLength: 1,
+    maxLength: 6,
+  });
+  const isSubsequence = (part: string[], whole: string[]) =>
+    whole.reduce((matchCount, line) => matchCount + Number(line === part[matchCount]), 0) ===
+    part.length;
+  fc.assert(
+    fc.property(lines, lines, (local, remote) => {
+      const merged = mergeTexts(local.join('\n'), remote.join('\n')).split('\n');
+      expect([isSubsequence(local, merged), isSubsequence(remote, merged)]).toEqual([true, true]);
+    }),
+  );
+});
