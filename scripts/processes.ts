@@ -5,6 +5,13 @@ import { BACKEND_DIRECTORY } from './environment';
 
 type Variables = Record<string, string>;
 
+// Nothing here needs Expo's servers, and without these it fails when it cannot reach them.
+const EXPO_OFFLINE_VARIABLES = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 export function spawnCargo(args: string[], variables: Variables = {}): ChildProcess {
   return spawn('cargo', args, {
     cwd: BACKEND_DIRECTORY,
@@ -17,7 +24,6 @@ export function spawnDevServer(variables: Variables = {}): ChildProcess {
   return spawnCargo(['run', '--locked', '--example', 'dev-server'], variables);
 }
 
-/** Expo runs offline: nothing here needs its servers, and it fails when it cannot reach them. */
 export function spawnExpo(
   projectDirectory: string,
   args: string[],
@@ -25,7 +31,7 @@ export function spawnExpo(
 ): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: projectDirectory,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...variables },
+    env: { ...process.env, ...EXPO_OFFLINE_VARIABLES, ...variables },
     stdio: 'inherit',
   });
 }

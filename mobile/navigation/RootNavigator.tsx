@@ -1,8 +1,4 @@
-import {
-  createComponentForStaticNavigation,
-  NavigationContainer,
-  type StaticParamList,
-} from '@react-navigation/native';
+import { NavigationContainer, type StaticParamList } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 
@@ -19,7 +15,7 @@ const rootStack = createStackNavigator({
   screens: { Main: MainScreen, ...featureScreens },
 });
 
-const RootStack = createComponentForStaticNavigation(rootStack, 'Root');
+const RootStack = rootStack.getComponent();
 
 declare global {
   namespace ReactNavigation {

@@ -3,6 +3,7 @@ import { analyzerFeature } from '@/features/analyzer';
 import { calculatorsFeature } from '@/features/calculators';
 import { ceuFeature } from '@/features/ceu';
 import { colorFeature } from '@/features/color';
+import { contentFeature } from '@/features/content';
 import { ingredientsFeature } from '@/features/ingredients';
 import { journalFeature } from '@/features/journal';
 import { labelsFeature } from '@/features/labels';
@@ -24,6 +25,7 @@ export const features: readonly Feature[] = [
   calculatorsFeature,
   ceuFeature,
   colorFeature,
+  contentFeature,
   ingredientsFeature,
   journalFeature,
   labelsFeature,

@@ -18,7 +18,7 @@ export interface FileStorage {
   /** Returns the paths of the files directly inside `directory`. */
   listFiles(directory: string): Promise<string[]>;
   readBytes(path: string): Promise<Uint8Array>;
-  readBase64(path: string): Promise<string>;
+  readBase64(uri: string): Promise<string>;
   /** Returns null when the file does not exist. */
   readText(path: string): Promise<string | null>;
   /** Replaces the file in one step, so that an interrupted write leaves no partial file. */
@@ -66,7 +66,7 @@ export const deviceFileStorage: FileStorage = {
 
   readBytes: async (path) => getDocumentFile(path).bytes(),
 
-  readBase64: async (path) => getDocumentFile(path).base64(),
+  readBase64: async (uri) => new File(uri).base64(),
 
   async readText(path) {
     const file = getDocumentFile(path);

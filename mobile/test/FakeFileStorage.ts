@@ -32,8 +32,8 @@ export class FakeFileStorage implements FileStorage {
     return this.readUri(DOCUMENTS_URI + path);
   }
 
-  async readBase64(path: string) {
-    return Buffer.from(await this.readBytes(path)).toString('base64');
+  async readBase64(uri: string) {
+    return Buffer.from(this.readUri(uri)).toString('base64');
   }
 
   async readText(path: string) {

@@ -25,8 +25,10 @@ export const browserFileStorage: FileStorage = {
   listFiles: async (directory) =>
     (await keys<string>()).filter((path) => path.startsWith(`${directory}/`)),
   readBytes,
-  readBase64: async (path) =>
-    btoa(Array.from(await readBytes(path), (byte) => String.fromCharCode(byte)).join('')),
+  async readBase64(uri) {
+    const bytes = new Uint8Array(await (await fetchBlob(uri)).arrayBuffer());
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  },
   readText: async (path) => (await get<Blob>(path))?.text() ?? null,
   writeFile: (path, content) => set(path, new Blob([content.slice()])),
   importFile: async (uri, path) => set(path, await fetchBlob(uri)),

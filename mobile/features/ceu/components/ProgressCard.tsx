@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, ProgressBar, Text } from '@/components/ui';
+
+import type { CategoryProgress } from '../rules/progress';
+import type { CeuSummary } from '../rules/summary';
+import { formatSummaryPeriod, getHeadline, getStateName } from '../rules/wording';
+import { HoursRing } from './HoursRing';
+
+function CategoryRow({ label, earnedHours, requiredHours }: CategoryProgress): ReactElement {
+  const hasMinimum = requiredHours > 0;
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row justify-between gap-3">
+        <Text variant="label" className="flex-1">
+          {label}
+        </Text>
+        <Text variant="secondary">
+          {hasMinimum ? `${earnedHours} of ${requiredHours} h` : `${earnedHours} h`}
+        </Text>
+      </View>
+      {hasMinimum && <ProgressBar label={label} progress={earnedHours / requiredHours} />}
+    </View>
+  );
+}
+
+export function ProgressCard({ summary }: { summary: CeuSummary }): ReactElement {
+  const { profile, requirement, categories, goalHours } = summary;
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-4">
+        <HoursRing summary={summary} size={88} />
+        <View className="flex-1">
+          <Text variant="overline">
+            {getStateName(profile)}
+            {requirement && ` · ${requirement.periodMonths} months`}
+          </Text>
+          <Text variant="section" role="heading">
+            {getHeadline(summary)}
+          </Text>
+          <Text variant="secondary">{formatSummaryPeriod(summary)}</Text>
+        </View>
+      </View>
+      {categories.map((category) => (
+        <CategoryRow key={category.label} {...category} />
+      ))}
+      {goalHours !== null && (
+        <Text variant="caption">The ring shows your personal goal, study hours included.</Text>
+      )}
+    </Card>
+  );
+}
