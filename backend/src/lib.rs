@@ -1,1 +1,22 @@
-//! HTTP API for the Lamella app.
+//! The HTTP API of the Lamella app. [`startup::Application`] assembles the modules.
+
+pub mod analysis;
+pub mod auth;
+pub mod config;
+pub mod content;
+pub mod database;
+pub mod engines;
+pub mod entitlement;
+pub mod error;
+mod events;
+mod health;
+pub mod jobs;
+pub mod labels;
+pub mod mail;
+mod middleware;
+pub mod photos;
+pub mod routes;
+pub mod routines;
+pub mod startup;
+mod sync;
+pub mod telemetry;

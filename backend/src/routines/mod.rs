@@ -1,0 +1,13 @@
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::config::Settings;
+
+pub struct RoutineEngine;
+
+impl RoutineEngine {
+    pub fn load(_settings: &Settings) -> anyhow::Result<Self> {
+        Ok(Self)
+    }
+}
+
+pub fn configure(_config: &mut ServiceConfig) {}
