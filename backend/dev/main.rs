@@ -1,1 +1,50 @@
-fn main() {}
+//! Development entry point: the production application with stand-ins for mail and billing.
+
+mod console_mailer;
+mod database;
+mod fake_receipt_verifier;
+mod variables;
+
+use std::sync::Arc;
+
+use actix_cors::Cors;
+use actix_web::{App, web};
+use lamella_server::auth::SignInLimits;
+use lamella_server::config::{Settings, Variables};
+use lamella_server::engines::Engines;
+use lamella_server::startup::{self, Application, Dependencies};
+use lamella_server::telemetry;
+
+use console_mailer::ConsoleMailer;
+use fake_receipt_verifier::FakeReceiptVerifier;
+
+#[actix_web::main]
+async fn main() -> anyhow::Result<()> {
+    telemetry::init_tracing();
+    let settings = Settings::parse(&Variables::new(variables::load_variables()?))?;
+    database::prepare_database(&settings.database).await?;
+
+    let mailer = web::Data::new(ConsoleMailer::default());
+    let dependencies = Dependencies {
+        mailer: mailer.clone().into_inner(),
+        receipt_verifier: Arc::new(FakeReceiptVerifier),
+        // Without send limits, several devices can sign in to one address in quick succession.
+        sign_in_limits: SignInLimits {
+            sends: Vec::new(),
+            ..SignInLimits::default()
+        },
+        engines: Engines::load(&settings)?,
+    };
+    let create_base_app = move || {
+        App::new()
+            // The browser preview has another origin, and reads the ETag and Retry-After headers.
+            .wrap(Cors::permissive())
+            .app_data(mailer.clone())
+            .service(console_mailer::get_sign_in_code)
+    };
+    let shutdown_signal = startup::listen_for_shutdown_signal()?;
+    let application =
+        Application::build_with_base_app(settings, dependencies, create_base_app).await?;
+    println!("Lamella dev server: http://{}", application.address());
+    application.run_until(shutdown_signal).await
+}
