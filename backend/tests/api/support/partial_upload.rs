@@ -1,0 +1,54 @@
+use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
+use tokio::net::TcpStream;
+use uuid::Uuid;
+
+use super::{ApiClient, TestServer, build_jpeg_of_size, wait_until};
+
+/// A `PUT /photos/{key}` that is paused halfway through its body.
+pub struct PartialUpload {
+    pub key: Uuid,
+    pub photo: Vec<u8>,
+    stream: TcpStream,
+    remaining_bytes: Vec<u8>,
+}
+
+impl PartialUpload {
+    /// Returns when the partial file is in the photo directory of `server`.
+    pub async fn start(server: &TestServer, client: &ApiClient) -> Self {
+        let (key, photo) = (Uuid::new_v4(), build_jpeg_of_size(100_000));
+        let part_header = "--boundary\r\nContent-Disposition: form-data; name=\"photo\"\r\n\r\n";
+        let mut body = [part_header.as_bytes(), &photo, b"\r\n--boundary--\r\n"].concat();
+        let request_head = format!(
+            "PUT /photos/{key} HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer {}\r\n\
+             Content-Type: multipart/form-data; boundary=boundary\r\nContent-Length: {}\r\n\r\n",
+            client.token.as_ref().unwrap(),
+            body.len(),
+        );
+        let remaining_bytes = body.split_off(body.len() / 2);
+
+        let initial_file_count = server.list_photo_files().len();
+        let mut stream = TcpStream::connect(client.address).await.unwrap();
+        stream
+            .write_all(&[request_head.as_bytes(), &body].concat())
+            .await
+            .unwrap();
+        wait_until(async || server.list_photo_files().len() > initial_file_count).await;
+        Self {
+            key,
+            photo,
+            stream,
+            remaining_bytes,
+        }
+    }
+
+    /// Sends the rest of the body and returns the response's status code.
+    pub async fn finish(mut self) -> u16 {
+        self.stream.write_all(&self.remaining_bytes).await.unwrap();
+        let mut status_line = String::new();
+        BufReader::new(self.stream)
+            .read_line(&mut status_line)
+            .await
+            .unwrap();
+        status_line.split(' ').nth(1).unwrap().parse().unwrap()
+    }
+}
