@@ -18,6 +18,7 @@ const config: Config = {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's type declarations are empty.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  corePlugins: { preflight: false },
   theme: {
     colors: { transparent: 'transparent', ...colorVariables },
     // `font-medium` and `font-semibold` select a family instead of a weight.
@@ -25,6 +26,7 @@ const config: Config = {
     extend: {
       fontFamily: {
         regular: ['Poppins-Regular'],
+        italic: ['Poppins-Italic'],
         medium: ['Poppins-Medium'],
         semibold: ['Poppins-SemiBold'],
       },

@@ -1,4 +1,5 @@
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_400Regular_Italic } from '@expo-google-fonts/poppins/400Regular_Italic';
 import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
@@ -10,4 +11,8 @@ export const textFontAssets: Record<string, number> = {
   'Poppins-SemiBold': Poppins_600SemiBold,
 };
 
-export const fontAssets: Record<string, number> = { ...textFontAssets, Ionicons };
+export const fontAssets: Record<string, number> = {
+  ...textFontAssets,
+  'Poppins-Italic': Poppins_400Regular_Italic,
+  Ionicons,
+};

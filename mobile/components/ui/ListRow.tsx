@@ -13,6 +13,7 @@ export const rowClassName = 'min-h-14 flex-row items-center gap-3 py-3';
 export interface RowContentProps {
   title: string;
   titleColor?: ColorToken;
+  titleVariant?: 'rowTitle' | 'body';
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -28,6 +29,7 @@ export interface RowContentProps {
 export function RowContent({
   title,
   titleColor,
+  titleVariant = 'rowTitle',
   subtitle,
   icon,
   tone,
@@ -41,7 +43,7 @@ export function RowContent({
       {leading}
       {icon && <IconContainer icon={icon} tone={tone} />}
       <View className="flex-1">
-        <Text variant="rowTitle" color={titleColor}>
+        <Text variant={titleVariant} color={titleColor}>
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

@@ -14,6 +14,7 @@ interface ProgressProps {
   progress: number;
   /** A value from `palette` or the theme. Defaults to `primary`. */
   color?: string;
+  isAnimated?: boolean;
 }
 
 interface ProgressIndicator {
@@ -28,10 +29,15 @@ interface ProgressIndicator {
 }
 
 /** The shape starts empty and fills on its first layout, unless motion is reduced. */
-function useProgressIndicator({ label, progress, color }: ProgressProps): ProgressIndicator {
+function useProgressIndicator({
+  label,
+  progress,
+  color,
+  isAnimated = true,
+}: ProgressProps): ProgressIndicator {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const [isFilled, setIsFilled] = useState(isMotionReduced);
+  const isStatic = useReducedMotion() || !isAnimated;
+  const [isFilled, setIsFilled] = useState(isStatic);
   const fraction = clampValue(progress, 0, 1);
   return {
     containerProps: {
@@ -45,7 +51,7 @@ function useProgressIndicator({ label, progress, color }: ProgressProps): Progre
     },
     shapeProps: {
       progress: isFilled ? fraction : 0,
-      animated: !isMotionReduced,
+      animated: !isStatic,
       color: color ?? colors.primary,
       unfilledColor: colors.primaryTint,
       borderWidth: 0,

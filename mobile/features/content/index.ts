@@ -14,3 +14,5 @@ export type {
   QuizQuestion,
   Resource,
 } from './types';
+export { Markdown } from './markdown/Markdown';
+export { MARKDOWN_PRINT_STYLES, renderMarkdownHtml } from './markdown/renderMarkdownHtml';

@@ -1,0 +1,43 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
+
+import { Card, Notice } from '@/components/ui';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { OFFLINE_MESSAGE } from '@/lib/api';
+
+function VideoPlayer({ url }: { url: string }): ReactElement {
+  const player = useVideoPlayer(url);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  if (status === 'error') {
+    return (
+      <Notice
+        tone="warning"
+        message="This lesson’s video didn’t load."
+        action={{ label: 'Try again', onPress: () => void player.replaceAsync(url) }}
+      />
+    );
+  }
+  return (
+    <Card padding="none">
+      <VideoView
+        accessibilityLabel="Lesson video"
+        player={player}
+        style={{ width: '100%', aspectRatio: 16 / 9 }}
+      />
+    </Card>
+  );
+}
+
+export function LessonVideo({ url }: { url: string }): ReactElement {
+  return useIsOnline() ? (
+    <VideoPlayer url={url} />
+  ) : (
+    <Notice
+      tone="neutral"
+      icon="cloud-offline-outline"
+      title={OFFLINE_MESSAGE}
+      message="The video plays when you’re back online. You can read the lesson now."
+    />
+  );
+}

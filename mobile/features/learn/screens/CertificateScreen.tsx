@@ -1,0 +1,39 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { EmptyState, Screen, ScreenHeader, Text } from '@/components/ui';
+import { ceuEntryCollection } from '@/features/ceu';
+import { useRecord } from '@/store';
+
+import { AddNameRow } from '../components/AddNameRow';
+import { CertificateCard, PrintCertificateButton } from '../components/CertificateCard';
+import { CourseCard } from '../components/CourseCard';
+import { useCourseProgress } from '../hooks/useCourseProgress';
+
+export function CertificateScreen({ route }: StaticScreenProps<{ entryId: string }>): ReactElement {
+  const entry = useRecord(ceuEntryCollection, route.params.entryId);
+  const progress = useCourseProgress()?.find(({ course }) => course.id === entry?.courseId);
+  const header = <ScreenHeader title="Certificate" />;
+
+  if (!entry) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          illustration="hours"
+          title="This certificate was removed"
+          message="Pass the course’s quiz to earn it again."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={<PrintCertificateButton entry={entry} />}>
+      <CertificateCard entry={entry} />
+      <AddNameRow />
+      {progress && <CourseCard progress={progress} />}
+      <Text variant="caption" className="text-center">
+        This certificate is yours to keep, even if the course changes.
+      </Text>
+    </Screen>
+  );
+}
