@@ -2,6 +2,7 @@ export { ContraindicationsField } from './components/ContraindicationsField';
 export { MissingPersonScreen } from './components/MissingPersonScreen';
 export { PersonPicker } from './components/PersonPicker';
 export { PersonSheet } from './components/PersonSheet';
+export { PhotoConsentSheet } from './components/PhotoConsentSheet';
 export { SensitivitiesField } from './components/SensitivitiesField';
 export { SkinProfileFields } from './components/SkinProfileFields';
 export { peopleFeature } from './feature';

@@ -18,6 +18,7 @@ export type Client = z.infer<typeof clientSchema>;
 export const clientCollection = defineCollection({
   name: 'clients',
   schema: clientSchema,
+  label: { singular: 'client', plural: 'clients' },
   textFields: ['notes'],
   setFields: ['concerns', 'sensitivities', 'contraindications'],
 });

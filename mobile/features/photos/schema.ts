@@ -21,6 +21,7 @@ export type Photo = z.infer<typeof photoSchema>;
 export const photoCollection = defineCollection({
   name: 'photos',
   schema: photoSchema,
+  label: { singular: 'photo', plural: 'photos' },
   getParent: (photo) => getPersonParent(photo.clientId),
   textFields: ['note'],
   photoFields: { uri: 'uri', remoteKey: 'remoteKey' },

@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -32,6 +32,7 @@ const FAILURE_MESSAGE = 'That photo couldn’t be added. Check your free space, 
 
 /** Picks a photo for the current screen, with both permission flows. */
 export function usePhotoPicker(options: PhotoPickerOptions): PhotoPickerControls {
+  const navigation = useNavigation();
   const route = useRoute();
   const { fileStorage, photoPicker } = useServices();
   const commit = useCommit();
@@ -39,8 +40,11 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPickerControls
   const pickedUrisRef = useRef<string[]>([]);
 
   const delivery = useAsyncAction(async (photo: PickedPhoto) => {
-    await options.onPicked(photo);
-    pickedUrisRef.current.push(photo.uri);
+    try {
+      await options.onPicked(photo);
+    } finally {
+      pickedUrisRef.current.push(photo.uri);
+    }
   }, FAILURE_MESSAGE);
 
   const pick = useAsyncAction(async (source: PhotoSource) => {
@@ -59,7 +63,11 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPickerControls
 
   // `PendingPickRecovery` adds this parameter to whichever route opened the picker.
   const { recoveredPhoto } = (route.params ?? {}) as { recoveredPhoto?: PickedPhoto };
-  const deliverPhoto = useEffectEvent(delivery.run);
+  const deliverPhoto = useEffectEvent((photo: PickedPhoto) => {
+    // A tab keeps its parameters, and would otherwise receive the photo again when it remounts.
+    navigation.dispatch(CommonActions.setParams({ recoveredPhoto: undefined }));
+    return delivery.run(photo);
+  });
   useEffect(() => {
     if (recoveredPhoto) void deliverPhoto(recoveredPhoto);
   }, [recoveredPhoto]);
