@@ -1,6 +1,6 @@
 export { getIngredientByInci, getIngredients } from './library';
 export { matchIngredient, matchText } from './matchSensitivities';
-export { findIngredient } from './nameIndex';
+export { findIngredient, getNameIndex } from './nameIndex';
 export { buildNameKey } from './normalize';
 export {
   addSensitivities,
