@@ -15,7 +15,7 @@ import { createStore } from '@/store';
 
 export function createApp(services: Services): ComponentType {
   void preventAutoHideAsync();
-  const store = createStore({ services, api: services.api, collections });
+  const store = createStore({ services, collections });
   const queryClient = createQueryClient(services.connectivity);
   const persistOptions = createPersistOptions(services.fileStorage);
 

@@ -24,11 +24,11 @@ function createPlatformServices(): NativeServices {
 }
 
 export function createDevServices(): Services {
-  const platformServices = createPlatformServices();
+  const api = createApiClient(getDevApiUrl());
   return {
-    ...platformServices,
-    api: createApiClient(getDevApiUrl()),
-    billing: createDevBilling(),
+    ...createPlatformServices(),
+    api,
+    billing: createDevBilling(api),
     crashReporter: { recordError: (error) => console.warn('Recorded error:', error) },
   };
 }

@@ -35,6 +35,10 @@ export interface FileStorage {
   clearTemporaryFiles(): Promise<void>;
 }
 
+// The rest of the cache directory belongs to the system and to libraries that are still using it.
+const USER_CONTENT_PATTERN =
+  /^(DocumentPicker|ImageManipulator|ImagePicker|Print)$|\.(pdf|tmp|zip)$/;
+
 function getDocumentFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -74,7 +78,7 @@ export const deviceFileStorage: FileStorage = {
   },
 
   async writeFile(path, content) {
-    const temporaryFile = new File(Paths.cache, createId());
+    const temporaryFile = new File(Paths.cache, `${createId()}.tmp`);
     try {
       temporaryFile.write(content);
       await moveToDocuments(temporaryFile, path);
@@ -107,6 +111,8 @@ export const deviceFileStorage: FileStorage = {
   deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
 
   async clearTemporaryFiles() {
-    for (const entry of Paths.cache.list()) entry.delete();
+    for (const entry of Paths.cache.list()) {
+      if (USER_CONTENT_PATTERN.test(entry.name)) entry.delete();
+    }
   },
 };

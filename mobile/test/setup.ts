@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
+import { FakeWebSocket } from './FakeWebSocket';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -27,6 +29,7 @@ jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
 }));
 
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
 fc.configureGlobal({ seed: 20270109, numRuns: 200 });
 
 beforeEach(() => AsyncStorage.clear());

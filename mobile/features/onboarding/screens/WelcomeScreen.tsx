@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Screen, Text } from '@/components/ui';
+import { Button, Screen, Text, TextButton } from '@/components/ui';
 import { DEFAULT_PROFILE, PathOptions, type Profile, profileCollection } from '@/features/profile';
 import { useCommit } from '@/hooks/useCommit';
 import { putRecord } from '@/store';
@@ -27,9 +27,10 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
       footer={
         <>
           <Button label="Continue" onPress={continueOnboarding} />
-          <Text variant="caption" className="text-center">
-            No account needed.
-          </Text>
+          <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-2">
+            <Text variant="secondary">No account needed.</Text>
+            <TextButton label="Import data" onPress={() => rootNavigation.navigate('ImportData')} />
+          </View>
         </>
       }
     >
