@@ -1,4 +1,4 @@
-export { countDescendants } from './cascade';
+export { countDescendants, findDescendants } from './cascade';
 export { deleteRecord, patchRecord, putRecord, type RecordChange } from './changes';
 export {
   defineCollection,

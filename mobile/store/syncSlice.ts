@@ -1,7 +1,6 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { credentialsChanged } from './credentialsSlice';
-import { ownerLoaded } from './recordsReducer';
 
 export type SyncTaskName = 'records' | 'photos';
 
@@ -55,8 +54,7 @@ export const syncSlice = createSlice({
       Object.assign(state.tasks[name], fields);
     },
   },
-  extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(ownerLoaded, credentialsChanged), () => initialState),
+  extraReducers: (builder) => builder.addCase(credentialsChanged, () => initialState),
 });
 
 export const { syncRequested, pageReceived, syncTaskChanged } = syncSlice.actions;

@@ -165,7 +165,7 @@ describe('sign-out', () => {
   test('a second account sees and uploads none of the first one’s data', async () => {
     const { backend } = await signOutWithUnsentClient();
     await signIn('ben@example.com');
-    await waitForRoute('Main');
+    await waitForRoute('Welcome');
     expect(await readStoredRecords('clients')).toEqual([]);
     expect(backend.getAccount('ben@example.com').version).toBe(0);
   });
@@ -224,7 +224,7 @@ describe('delete all data', () => {
     await setOnline(services, false);
     await deleteAllData();
     await screen.findByText(WELCOME_TEXT);
-    await waitForRoute('Main');
+    await waitForRoute('Welcome');
     expect(await readStoredRecords('clients')).toEqual([]);
   });
 });

@@ -1,12 +1,10 @@
-import { formatCount } from '@/lib/text';
-import { selectRecords, type AppThunk } from '@/store';
+import { formatRecordCounts } from '@/lib/recordCounts';
+import { listEntries, type AppThunk } from '@/store';
 
 /** Names the owner's records of each labelled collection, such as "3 clients". */
 export function listDataCounts(): AppThunk<string[]> {
-  return (_dispatch, getState, { collections }) =>
-    [...collections.values()].flatMap((collection) => {
-      const { label } = collection;
-      const recordCount = selectRecords(getState(), collection).length;
-      return label && recordCount > 0 ? formatCount(recordCount, label.singular, label.plural) : [];
-    });
+  return (_dispatch, getState, { collections }) => {
+    const records = listEntries(getState().records.entries).filter((entry) => entry.data !== null);
+    return formatRecordCounts(collections, records);
+  };
 }

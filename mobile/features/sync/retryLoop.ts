@@ -8,20 +8,21 @@ export function calculateBackoffMs(failureCount: number): number {
 }
 
 /**
- * Returns a function that schedules `runTask` after `delayMs`, replacing an earlier schedule. Runs
- * never overlap: one that is due during another follows it. A run that returns false is repeated
- * with backoff.
+ * Returns a function that schedules `runTask` within `delayMs`. Runs never overlap: one that is due
+ * during another follows it. A run that returns false is repeated with backoff.
  */
 export function createRetryLoop(
   runTask: () => Promise<boolean>,
   signal: AbortSignal,
 ): (delayMs?: number) => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let timerDeadlineMs = Infinity;
   let isRunning = false;
   let isDue = false;
   let failureCount = 0;
 
   async function startRun(): Promise<void> {
+    timerDeadlineMs = Infinity;
     isDue = isRunning;
     if (isRunning) return;
     isRunning = true;
@@ -32,8 +33,11 @@ export function createRetryLoop(
   }
 
   function scheduleRun(delayMs = 0): void {
+    const deadlineMs = performance.now() + delayMs;
+    if (signal.aborted || deadlineMs >= timerDeadlineMs) return;
     clearTimeout(timer);
-    if (!signal.aborted) timer = setTimeout(startRun, delayMs);
+    timer = setTimeout(startRun, delayMs);
+    timerDeadlineMs = deadlineMs;
   }
 
   signal.addEventListener('abort', () => clearTimeout(timer));

@@ -18,7 +18,7 @@ import { syncRecords } from './records/syncRecords';
 import { createRetryLoop } from './retryLoop';
 import { createSyncContext } from './syncContext';
 
-const EDIT_DEBOUNCE_MS = 1_000;
+const EDIT_DELAY_MS = 1_000;
 const LOCAL_FAILURE_MESSAGE =
   'This phone couldn’t save what it received. Free up some space and try again.';
 
@@ -103,7 +103,7 @@ export function startSync(
       if (isFromUser) context.uploadRefusals.clear();
       if (version > (context.cursor ?? 0)) scheduleRecordPass();
     } else if (dispatch(hasNewEdits(previous))) {
-      scheduleRecordPass(EDIT_DEBOUNCE_MS);
+      scheduleRecordPass(EDIT_DELAY_MS);
     }
   });
   scheduleRecordPass();

@@ -17,7 +17,8 @@ import { reconcileEntry } from './reconcile';
 
 type SyncPage = ApiSchemas['PullResponse'];
 
-const PAGE_SIZE = 500;
+/** Each stored page copies its tables, so larger pages keep a restore close to linear. */
+const PAGE_SIZE = 2_000;
 
 /** Starts over after a record was quarantined, which restores it from the server. */
 function selectInitialCursor(state: RootState): number {

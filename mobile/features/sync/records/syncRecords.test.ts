@@ -40,10 +40,10 @@ test('a sync with no changes makes one request', async () => {
 test('more records than one batch or page holds all arrive', async () => {
   const { phone, tablet } = await launchPhones();
   await phone.commitChanges(
-    ...Array.from({ length: 600 }, (_, index) => putRecord(clients, { ...maya, id: `${index}` })),
+    ...Array.from({ length: 2_100 }, (_, index) => putRecord(clients, { ...maya, id: `${index}` })),
   );
   await syncInOrder(phone, tablet);
-  expect(tablet.listRecords(clients)).toHaveLength(600);
+  expect(tablet.listRecords(clients)).toHaveLength(2_100);
 });
 
 describe('conflicts', () => {
