@@ -2,6 +2,7 @@
 
 mod console_mailer;
 mod database;
+mod device_storage;
 mod fake_receipt_verifier;
 mod variables;
 
@@ -16,6 +17,7 @@ use lamella_server::startup::{self, Application, Dependencies};
 use lamella_server::telemetry;
 
 use console_mailer::ConsoleMailer;
+use device_storage::DeviceStorage;
 use fake_receipt_verifier::FakeReceiptVerifier;
 
 #[actix_web::main]
@@ -35,12 +37,16 @@ async fn main() -> anyhow::Result<()> {
         },
         engines: Engines::load(&settings)?,
     };
+    let device_storage = web::Data::new(DeviceStorage::default());
     let create_base_app = move || {
         App::new()
             // The browser preview has another origin, and reads the ETag and Retry-After headers.
             .wrap(Cors::permissive())
             .app_data(mailer.clone())
+            .app_data(device_storage.clone())
             .service(console_mailer::get_sign_in_code)
+            .service(device_storage::get_value)
+            .service(device_storage::put_value)
     };
     let shutdown_signal = startup::listen_for_shutdown_signal()?;
     let application =
