@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 
 import { useTheme } from '@/components/ui';
+import { useStackOptions } from '@/hooks/useStackOptions';
 
 import { features, featureScreens } from './features';
 import { MainScreen } from './MainScreen';
@@ -11,7 +12,6 @@ import { useAccountExitCount } from './useAccountExitCount';
 import { useReminderTaps } from './useReminderTaps';
 
 const rootStack = createStackNavigator({
-  screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
   screens: { Main: MainScreen, ...featureScreens },
 });
 
@@ -30,6 +30,7 @@ function FeatureEffects(): ReactElement {
 
 function OwnerNavigator(): ReactElement {
   const { navigationTheme } = useTheme();
+  const screenOptions = useStackOptions();
   const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
@@ -37,7 +38,7 @@ function OwnerNavigator(): ReactElement {
       theme={navigationTheme}
       onReady={() => setIsReady(true)}
     >
-      <RootStack />
+      <RootStack screenOptions={screenOptions} />
       {isReady && <FeatureEffects />}
     </NavigationContainer>
   );

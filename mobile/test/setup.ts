@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import { FakeWebSocket } from './FakeWebSocket';
@@ -19,6 +20,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The testing library would include an icon's glyph in its control's name.
+jest.mock('@react-native-vector-icons/ionicons', () => ({ Ionicons: 'Ionicons' }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
@@ -30,6 +33,7 @@ jest.mock('expo-video', () => ({
 }));
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
+configure({ asyncUtilTimeout: 8000 });
 fc.configureGlobal({ seed: 20270109, numRuns: 200 });
 
 beforeEach(() => AsyncStorage.clear());

@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
+import { useStackOptions } from '@/hooks/useStackOptions';
+
 import type { OnboardingParamList } from './routes';
 import { CareerStageScreen } from './screens/CareerStageScreen';
 import { HomeStateScreen } from './screens/HomeStateScreen';
@@ -10,7 +12,7 @@ const Stack = createStackNavigator<OnboardingParamList>();
 
 export function OnboardingFlow(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="CareerStage" component={CareerStageScreen} />
       <Stack.Screen name="HomeState" component={HomeStateScreen} />
