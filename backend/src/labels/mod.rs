@@ -1,13 +1,13 @@
+//! Serves the `label-parser` crate over HTTP.
+
+mod engine;
+mod handlers;
+mod models;
+
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::config::Settings;
+pub use engine::LabelEngine;
 
-pub struct LabelEngine;
-
-impl LabelEngine {
-    pub fn load(_settings: &Settings) -> anyhow::Result<Self> {
-        Ok(Self)
-    }
+pub fn configure(config: &mut ServiceConfig) {
+    config.service(handlers::parse_label);
 }
-
-pub fn configure(_config: &mut ServiceConfig) {}
