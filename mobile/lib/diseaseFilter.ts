@@ -23,7 +23,7 @@ const DISEASE_PATTERNS = [
   'post ?inflammatory (hyperpigmentation|erythema)', '(macular|solar) erythema',
   // Reactions.
   'hives', 'urticarial?', 'angio ?o?edema', 'sunburn(ed|t)?', 'contact allergy', 'drug eruption',
-  '(photosensitivity|phototoxic) reaction', '(heat|drug|butterfly|christmas tree) rash',
+  '(photosensitivity|phototoxic) reaction', '(heat|hot tub|drug|butterfly|christmas tree) rash',
   'prickly heat',
   // Growths.
   '(pre)?cancer(ous)?', 'malignan(t|cy|cies)', 'tumou?r', 'keloid(al)?', 'na?ev(us|i)',

@@ -1,0 +1,1 @@
+../../../../node_modules/@mediapipe/face_mesh/face_mesh_solution_packed_assets_loader.js

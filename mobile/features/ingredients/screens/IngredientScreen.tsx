@@ -1,0 +1,111 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Disclaimer,
+  ErrorState,
+  Notice,
+  Screen,
+  ScreenHeader,
+  Text,
+  useToast,
+} from '@/components/ui';
+import {
+  formatPossessive,
+  MissingPersonScreen,
+  patchSkinProfile,
+  type Person,
+  PersonPicker,
+  usePerson,
+} from '@/features/people';
+import { ME_ID } from '@/features/profile';
+import { useCommit } from '@/hooks/useCommit';
+import {
+  addSensitivities,
+  describeCoverage,
+  getIngredientByInci,
+  matchIngredient,
+  resolveSensitivity,
+} from '@/lib/ingredients';
+
+import { IngredientFacts } from '../components/IngredientFacts';
+import { getDistinctCommonName } from '../describeIngredient';
+
+interface SensitivityButtonProps {
+  inci: string;
+  person: Person;
+  isCovered: boolean;
+}
+
+function SensitivityButton({ inci, person, isCovered }: SensitivityButtonProps): ReactElement {
+  const navigation = useNavigation();
+  const commit = useCommit();
+  const showToast = useToast();
+
+  async function addSensitivity(): Promise<void> {
+    const sensitivities = addSensitivities(person.sensitivities ?? [], [inci]);
+    if (await commit(patchSkinProfile(person.id, { sensitivities }))) {
+      showToast({ message: `Added to ${formatPossessive(person)} sensitivities.` });
+    }
+  }
+
+  return isCovered ? (
+    <Button
+      label="Edit sensitivities"
+      variant="outline"
+      onPress={() => navigation.navigate('SkinProfile', { personId: person.id })}
+    />
+  ) : (
+    <Button label="Add to sensitivities" icon="add" onPress={addSensitivity} />
+  );
+}
+
+export function IngredientScreen({
+  route,
+}: StaticScreenProps<{ inci: string; personId?: string }>): ReactElement {
+  const [personId, setPersonId] = useState(route.params.personId ?? ME_ID);
+  const person = usePerson(personId);
+  const ingredient = getIngredientByInci(route.params.inci);
+  const header = <ScreenHeader title="Ingredient" />;
+
+  if (!person) return <MissingPersonScreen />;
+  if (!ingredient) {
+    return (
+      <Screen header={header}>
+        <ErrorState title="Not in our library" message="Search for it in the Ingredient Checker." />
+      </Screen>
+    );
+  }
+
+  const commonName = getDistinctCommonName(ingredient);
+  const matches = matchIngredient(ingredient, person.sensitivities ?? []);
+  return (
+    <Screen
+      header={header}
+      footer={
+        <SensitivityButton inci={ingredient.inci} person={person} isCovered={matches.length > 0} />
+      }
+    >
+      <View>
+        <Text variant="heading" role="heading">
+          {ingredient.inci}
+        </Text>
+        {commonName ? <Text color="textMuted">{commonName}</Text> : null}
+      </View>
+      {ingredient.description ? <Text variant="reading">{ingredient.description}</Text> : null}
+      <PersonPicker label="Checked for" personId={personId} onChange={setPersonId} />
+      {matches.map((sensitivity) => (
+        <Notice
+          key={sensitivity}
+          tone="danger"
+          title={`Matches ${formatPossessive(person)} sensitivity “${sensitivity}”`}
+          message={`${describeCoverage(resolveSensitivity(sensitivity))}.`}
+        />
+      ))}
+      <IngredientFacts ingredient={ingredient} />
+      <Disclaimer variant="nonMedical" />
+    </Screen>
+  );
+}
