@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  Badge,
+  Card,
+  Divider,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  SegmentedControl,
+} from '@/components/ui';
+import { ResultList } from '@/features/photoTools';
+import { buildOptions } from '@/lib/options';
+
+import { useAnalyses } from '../hooks/useAnalyses';
+import type { Metric } from '../schema';
+import { metricLabels, metrics } from '../scores';
+import { calculateOverallTrend, type DatedMeasurement } from '../trend';
+import { ScoreChart } from './ScoreChart';
+import { TrendRow } from './TrendRow';
+
+const shortMetricLabels = { ...metricLabels, aging: 'Aging' };
+
+/** `results` are oldest first. Draws nothing for fewer than two. */
+function ProgressCard({ results }: { results: readonly DatedMeasurement[] }): ReactElement | null {
+  const [metric, setMetric] = useState<Metric>('congestion');
+  const trend = calculateOverallTrend(results, metric);
+  if (!trend) return null;
+  return (
+    <Card padding="none" className="gap-3 px-4 pt-4">
+      <SegmentedControl
+        label="Charted score"
+        options={buildOptions(shortMetricLabels)}
+        value={metric}
+        onChange={setMetric}
+      />
+      <ScoreChart results={results} baseline={trend.baseline} metric={metric} />
+      <View>
+        <Divider />
+        <TrendRow trend={trend} />
+      </View>
+    </Card>
+  );
+}
+
+/** A person's scores over time and saved results. */
+export function PersonAnalyses({ personId }: { personId: string }): ReactElement {
+  const navigation = useNavigation();
+  const analyses = useAnalyses(personId);
+  const openAnalyzer = (): void => navigation.navigate('SkinAnalyzer', { personId });
+
+  if (analyses.length === 0) {
+    return (
+      <View className="gap-4">
+        <SectionHeader title="Skin analyses" />
+        <ListGroup>
+          <ListRow
+            icon="scan-outline"
+            title="Analyze a photo"
+            subtitle="Saved scores are charted here over time"
+            onPress={openAnalyzer}
+          />
+        </ListGroup>
+      </View>
+    );
+  }
+  return (
+    <View className="gap-4">
+      <SectionHeader
+        title="Skin analyses"
+        action={{ label: 'Analyze a photo', onPress: openAnalyzer }}
+      />
+      <ProgressCard results={[...analyses].reverse()} />
+      <ResultList
+        results={analyses}
+        getRowProps={(analysis) => ({
+          subtitle: metrics
+            .map((metric) => `${shortMetricLabels[metric]}\u00A0${analysis[metric]}`)
+            .join(' · '),
+          children: analysis.qualityWarnings.length > 0 && (
+            <View className="mt-1">
+              <Badge label="Quality warning" tone="warning" />
+            </View>
+          ),
+          onPress: () => navigation.navigate('Analysis', { analysisId: analysis.id }),
+        })}
+      />
+    </View>
+  );
+}
