@@ -16,10 +16,12 @@ use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
 const MIN_AUTH_SECRET_LENGTH: usize = 32;
+/// Keeps the default connection count well below PostgreSQL's default limit of 100.
+const MAX_DEFAULT_WORKER_COUNT: NonZeroUsize = NonZeroUsize::new(8).unwrap();
 
 const DEFAULT_VALUES: [(&str, &str); 5] = [
     ("BIND_ADDRESS", "127.0.0.1:8080"),
-    ("DATABASE_MAX_CONNECTIONS", "16"),
+    ("DATABASE_CONNECTIONS_PER_WORKER", "4"),
     ("PHOTO_QUOTA_MEGABYTES", "10000"),
     ("RATE_LIMIT_PER_MINUTE", "1200"),
     ("SMTP_TIMEOUT_SECONDS", "10"),
@@ -78,7 +80,7 @@ impl Settings {
             bind_address: variables.parse_required("BIND_ADDRESS")?,
             worker_count: variables
                 .parse_optional("WORKER_COUNT")?
-                .unwrap_or(core_count),
+                .unwrap_or(core_count.min(MAX_DEFAULT_WORKER_COUNT)),
             auth_secret: parse_auth_secret(variables)?,
             photo_directory: variables.parse_required("PHOTO_DIRECTORY")?,
             photo_quota_bytes: i64::from(photo_quota_megabytes) * 1_000_000,
@@ -114,16 +116,17 @@ fn parse_trusted_proxies(variables: &Variables) -> anyhow::Result<Vec<IpNet>> {
         .collect()
 }
 
+#[derive(Clone)]
 pub struct DatabaseSettings {
     pub connect_options: PgConnectOptions,
-    pub max_connections: NonZeroU32,
+    pub connections_per_worker: NonZeroU32,
 }
 
 impl DatabaseSettings {
     pub fn parse(variables: &Variables) -> anyhow::Result<Self> {
         Ok(Self {
             connect_options: variables.parse_required("DATABASE_URL")?,
-            max_connections: variables.parse_required("DATABASE_MAX_CONNECTIONS")?,
+            connections_per_worker: variables.parse_required("DATABASE_CONNECTIONS_PER_WORKER")?,
         })
     }
 }

@@ -9,10 +9,10 @@ use crate::config::DatabaseSettings;
 /// Well below the app's 20 s request timeout, so that an outage is reported as a 503.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 
+/// Returns the pool for commands and background work.
 pub async fn connect_and_migrate(settings: &DatabaseSettings) -> anyhow::Result<PgPool> {
     let options = &settings.connect_options;
     let pool = PgPoolOptions::new()
-        .max_connections(settings.max_connections.get())
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .connect_with(options.clone())
         .await
@@ -25,6 +25,15 @@ pub async fn connect_and_migrate(settings: &DatabaseSettings) -> anyhow::Result<
         .await
         .context("Cannot apply migrations")?;
     Ok(pool)
+}
+
+/// A connection depends on the runtime that opened it. In a shared pool, an idle worker that exits
+/// at shutdown would break the queries that other workers are still finishing.
+pub(crate) fn create_worker_pool(settings: DatabaseSettings) -> PgPool {
+    PgPoolOptions::new()
+        .max_connections(settings.connections_per_worker.get())
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect_lazy_with(settings.connect_options)
 }
 
 /// Whether `error` means that PostgreSQL is unreachable, overloaded or restarting.

@@ -52,7 +52,7 @@ pub async fn run_cleanup(pool: &PgPool, photo_storage: &PhotoStorage) -> sqlx::R
     .await?;
     if has_lock {
         auth::delete_expired_credentials(pool).await?;
-        photo_storage.delete_all_due_files().await?;
+        photo_storage.delete_all_due_files(pool).await?;
     }
     lock_transaction.commit().await
 }

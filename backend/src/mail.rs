@@ -6,6 +6,7 @@ use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
 use lettre::transport::smtp;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+use uuid::Uuid;
 
 use crate::auth::{Email, SignInCode};
 use crate::config::MailSettings;
@@ -46,6 +47,11 @@ impl SmtpMailer {
         Ok(Message::builder()
             .from(self.sender.clone())
             .to(recipient.address().clone().into())
+            .message_id(Some(format!(
+                "<{}@{}>",
+                Uuid::new_v4(),
+                self.sender.email.domain()
+            )))
             .subject("Your Lamella sign-in code")
             .header(ContentType::TEXT_PLAIN)
             .body(body)?)

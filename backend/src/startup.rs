@@ -15,7 +15,7 @@ use tokio::signal::unix::{SignalKind, signal};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::auth::{SignInLimits, SignInService};
-use crate::config::Settings;
+use crate::config::{DatabaseSettings, Settings};
 use crate::content::ContentCache;
 use crate::engines::Engines;
 use crate::entitlement::ReceiptVerifier;
@@ -36,7 +36,7 @@ pub struct Dependencies {
 /// The state that all workers share.
 #[derive(Clone)]
 struct SharedState {
-    pool: PgPool,
+    database_settings: DatabaseSettings,
     content_cache: web::Data<ContentCache>,
     engines: Engines,
     event_hub: web::Data<EventHub>,
@@ -47,23 +47,18 @@ struct SharedState {
 }
 
 impl SharedState {
-    async fn build(settings: Settings, dependencies: Dependencies) -> anyhow::Result<Self> {
-        let pool = database::connect_and_migrate(&settings.database).await?;
-        let photo_storage = PhotoStorage::open(
-            pool.clone(),
-            settings.photo_directory,
-            settings.photo_quota_bytes,
-        )?;
+    fn build(settings: Settings, dependencies: Dependencies) -> anyhow::Result<Self> {
+        let photo_storage =
+            PhotoStorage::open(settings.photo_directory, settings.photo_quota_bytes)?;
         let rate_limiter =
             ClientRateLimiter::new(settings.rate_limit_per_minute, settings.trusted_proxies);
         let sign_in_service = SignInService::new(
-            pool.clone(),
             &settings.auth_secret,
             dependencies.mailer,
             dependencies.sign_in_limits,
         )?;
         Ok(Self {
-            pool,
+            database_settings: settings.database,
             content_cache: web::Data::default(),
             engines: dependencies.engines,
             event_hub: web::Data::default(),
@@ -75,6 +70,7 @@ impl SharedState {
     }
 
     fn mount_api(self, config: &mut web::ServiceConfig) {
+        let pool = database::create_worker_pool(self.database_settings);
         let default_headers = DefaultHeaders::new()
             .add((header::CACHE_CONTROL, "private, no-store"))
             .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"));
@@ -84,7 +80,7 @@ impl SharedState {
             .wrap(default_headers)
             .wrap(from_fn(log_request));
         config
-            .app_data(web::Data::new(self.pool))
+            .app_data(web::Data::new(pool))
             .app_data(self.content_cache)
             .app_data(self.engines.analysis)
             .app_data(self.engines.labels)
@@ -103,6 +99,7 @@ pub struct Application {
     address: SocketAddr,
     server: Server,
     state: SharedState,
+    background_pool: PgPool,
     notification_listener: NotificationListener,
 }
 
@@ -132,9 +129,9 @@ impl Application {
             worker_count,
             ..
         } = settings;
-        let state = SharedState::build(settings, dependencies).await?;
-        let notification_listener =
-            NotificationListener::connect(&state.pool.connect_options()).await?;
+        let background_pool = database::connect_and_migrate(&settings.database).await?;
+        let state = SharedState::build(settings, dependencies)?;
+        let notification_listener = NotificationListener::connect(background_pool.clone()).await?;
         let tcp_listener = TcpListener::bind(bind_address)
             .with_context(|| format!("Cannot listen on BIND_ADDRESS={bind_address}"))?;
         let address = tcp_listener.local_addr()?;
@@ -152,6 +149,7 @@ impl Application {
             address,
             server,
             state,
+            background_pool,
             notification_listener,
         })
     }
@@ -164,14 +162,18 @@ impl Application {
     /// requests in progress.
     pub async fn run_until(self, shutdown_signal: impl Future<Output = ()>) -> anyhow::Result<()> {
         let SharedState {
-            pool,
             event_hub,
             photo_storage,
             rate_limiter,
             ..
         } = self.state;
-        let mut scheduler =
-            jobs::start_scheduler(pool, photo_storage, rate_limiter, event_hub.clone()).await?;
+        let mut scheduler = jobs::start_scheduler(
+            self.background_pool,
+            photo_storage,
+            rate_limiter,
+            event_hub.clone(),
+        )
+        .await?;
         tracing::info!(port = self.address.port(), "Listening");
 
         let server_handle = self.server.handle();

@@ -31,10 +31,11 @@ struct VerifyCodeRequest {
 ))]
 #[post("/auth/code")]
 pub async fn request_sign_in_code(
+    pool: web::Data<PgPool>,
     service: web::Data<SignInService>,
     body: web::Json<SignInCodeRequest>,
 ) -> Result<HttpResponse, ApiError> {
-    service.send_code(&body.email.parse()?).await?;
+    service.send_code(&pool, &body.email.parse()?).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -46,6 +47,7 @@ pub async fn request_sign_in_code(
 ))]
 #[post("/auth/verify")]
 pub async fn verify_sign_in_code(
+    pool: web::Data<PgPool>,
     service: web::Data<SignInService>,
     body: web::Json<VerifyCodeRequest>,
 ) -> Result<web::Json<NewSession>, ApiError> {
@@ -53,7 +55,7 @@ pub async fn verify_sign_in_code(
     let code = SignInCode::parse(&body.code).ok_or_else(|| {
         ApiError::unprocessable("invalid_code", "Enter the six digits from the email.")
     })?;
-    Ok(web::Json(service.verify_code(&email, &code).await?))
+    Ok(web::Json(service.verify_code(&pool, &email, &code).await?))
 }
 
 /// Sign out
@@ -80,6 +82,6 @@ pub async fn delete_account(
     photo_storage: web::Data<PhotoStorage>,
 ) -> Result<HttpResponse, ApiError> {
     accounts::delete_account(&pool, account.id).await?;
-    photo_storage.delete_due_files(account.id).await?;
+    photo_storage.delete_due_files(&pool, account.id).await?;
     Ok(HttpResponse::NoContent().finish())
 }

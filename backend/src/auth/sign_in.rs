@@ -25,7 +25,6 @@ pub struct NewSession {
 }
 
 pub struct SignInService {
-    pool: PgPool,
     keyed_hmac: Hmac<Sha256>,
     mailer: Arc<dyn Mailer>,
     limits: SignInLimits,
@@ -33,14 +32,12 @@ pub struct SignInService {
 
 impl SignInService {
     pub fn new(
-        pool: PgPool,
         secret: &SecretString,
         mailer: Arc<dyn Mailer>,
         limits: SignInLimits,
     ) -> anyhow::Result<Self> {
         let keyed_hmac = Hmac::new_from_slice(secret.expose_secret().as_bytes())?;
         Ok(Self {
-            pool,
             keyed_hmac,
             mailer,
             limits,
@@ -48,13 +45,13 @@ impl SignInService {
     }
 
     /// Mails a new code. A failed send counts toward no limit and keeps the previous code valid.
-    pub async fn send_code(&self, email: &Email) -> Result<(), ApiError> {
+    pub async fn send_code(&self, pool: &PgPool, email: &Email) -> Result<(), ApiError> {
         let email_hmac = self.hash_email(email);
-        let send_event_id = self.reserve_send(&email_hmac).await?;
+        let send_event_id = self.reserve_send(pool, &email_hmac).await?;
 
         let code = SignInCode::generate();
         if let Err(error) = self.mailer.send_sign_in_code(email, &code).await {
-            limits::delete_event(&self.pool, send_event_id).await?;
+            limits::delete_event(pool, send_event_id).await?;
             let message = "We couldn't send the email. Check the address and try again.";
             return Err(ApiError::new(
                 StatusCode::SERVICE_UNAVAILABLE,
@@ -67,17 +64,18 @@ impl SignInService {
             .build_code_hmac(&email_hmac, &code)
             .finalize()
             .into_bytes();
-        Ok(code::replace_code(&self.pool, &email_hmac, &code_hmac).await?)
+        Ok(code::replace_code(pool, &email_hmac, &code_hmac).await?)
     }
 
     /// Exchanges a code for a session, creating the account at its first sign-in.
     pub async fn verify_code(
         &self,
+        pool: &PgPool,
         email: &Email,
         code: &SignInCode,
     ) -> Result<NewSession, ApiError> {
         let email_hmac = self.hash_email(email);
-        let mut transaction = self.begin_unless_locked_out(&email_hmac).await?;
+        let mut transaction = self.begin_unless_locked_out(pool, &email_hmac).await?;
         let Some(expected_hmac) = code::lock_valid_code(&mut transaction, &email_hmac).await?
         else {
             let message = "That code no longer works. Ask for a new one.";
@@ -105,8 +103,8 @@ impl SignInService {
     }
 
     /// Counts a send before it starts, so that no connection is held while SMTP is slow.
-    async fn reserve_send(&self, email_hmac: &[u8]) -> Result<i64, ApiError> {
-        let mut transaction = self.begin_unless_locked_out(email_hmac).await?;
+    async fn reserve_send(&self, pool: &PgPool, email_hmac: &[u8]) -> Result<i64, ApiError> {
+        let mut transaction = self.begin_unless_locked_out(pool, email_hmac).await?;
         for limit in &self.limits.sends {
             limits::enforce_limit(&mut transaction, email_hmac, EventKind::CodeSent, limit).await?;
         }
@@ -118,9 +116,10 @@ impl SignInService {
 
     async fn begin_unless_locked_out(
         &self,
+        pool: &PgPool,
         email_hmac: &[u8],
     ) -> Result<PgTransaction<'static>, ApiError> {
-        let mut transaction = self.pool.begin().await?;
+        let mut transaction = pool.begin().await?;
         limits::lock_address(&mut transaction, email_hmac).await?;
         let limit = &self.limits.failed_attempts;
         limits::enforce_limit(

@@ -2,7 +2,7 @@ use std::time::Duration;
 
 use anyhow::Context;
 use serde::Deserialize;
-use sqlx::postgres::{PgConnectOptions, PgListener, PgPoolOptions};
+use sqlx::postgres::PgListener;
 use sqlx::{Executor, PgPool};
 use tokio::time::{sleep, timeout};
 use uuid::Uuid;
@@ -30,8 +30,7 @@ pub struct NotificationListener {
 }
 
 impl NotificationListener {
-    pub async fn connect(options: &PgConnectOptions) -> sqlx::Result<Self> {
-        let pool = PgPoolOptions::new().connect_lazy_with(options.clone());
+    pub async fn connect(pool: PgPool) -> sqlx::Result<Self> {
         let listener = start_listening(&pool).await?;
         Ok(Self { pool, listener })
     }

@@ -18,15 +18,15 @@ pub async fn log_request(
     let method = response.request().method().as_str();
     let route = response.request().match_pattern();
     let status = response.status().as_u16();
-    let elapsed = started_at.elapsed();
+    let elapsed_ms = started_at.elapsed().as_millis();
     let error = response
         .response()
         .error()
         .and_then(|error| error.as_error::<ApiError>());
     let code = error.map(ApiError::code);
     match error.and_then(ApiError::cause) {
-        Some(cause) => tracing::error!(method, route, status, code, ?elapsed, "{cause:#}"),
-        None => tracing::debug!(method, route, status, code, ?elapsed, "Request completed"),
+        Some(cause) => tracing::error!(method, route, status, code, elapsed_ms, "{cause:#}"),
+        None => tracing::debug!(method, route, status, code, elapsed_ms, "Request completed"),
     }
     Ok(response)
 }

@@ -1,5 +1,6 @@
 use actix_files::NamedFile;
 use actix_web::{HttpResponse, delete, get, put, web};
+use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{PhotoForm, PhotoStorage, PhotoUpload};
@@ -23,10 +24,11 @@ use crate::error::{ApiError, ErrorBody};
 pub async fn upload_photo(
     account: AuthenticatedAccount,
     key: web::Path<Uuid>,
+    pool: web::Data<PgPool>,
     storage: web::Data<PhotoStorage>,
     upload: PhotoUpload,
 ) -> Result<HttpResponse, ApiError> {
-    storage.store_photo(account.id, *key, upload).await?;
+    storage.store_photo(&pool, account.id, *key, upload).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -39,9 +41,10 @@ pub async fn upload_photo(
 pub async fn download_photo(
     account: AuthenticatedAccount,
     key: web::Path<Uuid>,
+    pool: web::Data<PgPool>,
     storage: web::Data<PhotoStorage>,
 ) -> Result<NamedFile, ApiError> {
-    storage.open_photo(account.id, *key).await
+    storage.open_photo(&pool, account.id, *key).await
 }
 
 /// Delete a photo
@@ -52,8 +55,9 @@ pub async fn download_photo(
 pub async fn delete_photo(
     account: AuthenticatedAccount,
     key: web::Path<Uuid>,
+    pool: web::Data<PgPool>,
     storage: web::Data<PhotoStorage>,
 ) -> Result<HttpResponse, ApiError> {
-    storage.delete_photo(account.id, *key).await?;
+    storage.delete_photo(&pool, account.id, *key).await?;
     Ok(HttpResponse::NoContent().finish())
 }

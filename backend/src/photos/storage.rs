@@ -14,19 +14,13 @@ use crate::error::ApiError;
 /// Keeps the `photos` table and the files consistent. Each upload writes a new file, which becomes
 /// readable only when its row commits, so a write is atomic.
 pub struct PhotoStorage {
-    pool: PgPool,
     directory: PhotoDirectory,
     account_quota_bytes: i64,
 }
 
 impl PhotoStorage {
-    pub fn open(
-        pool: PgPool,
-        directory: PathBuf,
-        account_quota_bytes: i64,
-    ) -> anyhow::Result<Self> {
+    pub fn open(directory: PathBuf, account_quota_bytes: i64) -> anyhow::Result<Self> {
         Ok(Self {
-            pool,
             directory: PhotoDirectory::create(directory)?,
             account_quota_bytes,
         })
@@ -34,29 +28,31 @@ impl PhotoStorage {
 
     pub(crate) async fn store_photo(
         &self,
+        pool: &PgPool,
         account_id: Uuid,
         key: Uuid,
         upload: PhotoUpload,
     ) -> Result<(), ApiError> {
-        let file_id = repository::reserve_file(&self.pool, account_id).await?;
+        let file_id = repository::reserve_file(pool, account_id).await?;
         let result = match self.directory.write_file(file_id, upload).await {
-            Ok(file) => self.commit_photo(account_id, key, &file).await,
+            Ok(file) => self.commit_photo(pool, account_id, key, &file).await,
             Err(error) => Err(error),
         };
         if result.is_err() {
-            repository::expire_reservation(&self.pool, file_id).await?;
+            repository::expire_reservation(pool, file_id).await?;
         }
-        self.delete_due_files(account_id).await?;
+        self.delete_due_files(pool, account_id).await?;
         result
     }
 
     async fn commit_photo(
         &self,
+        pool: &PgPool,
         account_id: Uuid,
         key: Uuid,
         file: &PhotoFile,
     ) -> Result<(), ApiError> {
-        let mut transaction = lock_account(&self.pool, account_id).await?;
+        let mut transaction = lock_account(pool, account_id).await?;
         if repository::is_key_deleted(&mut transaction, account_id, key).await? {
             return Err(ApiError::new(
                 StatusCode::GONE,
@@ -83,27 +79,37 @@ impl PhotoStorage {
 
     pub(crate) async fn open_photo(
         &self,
+        pool: &PgPool,
         account_id: Uuid,
         key: Uuid,
     ) -> Result<NamedFile, ApiError> {
-        let photo = repository::find_photo(&self.pool, account_id, key).await?;
+        let photo = repository::find_photo(pool, account_id, key).await?;
         self.directory
             .open_file(&photo.ok_or_else(ApiError::not_found)?)
             .await
     }
 
-    pub(crate) async fn delete_photo(&self, account_id: Uuid, key: Uuid) -> Result<(), ApiError> {
-        let mut transaction = lock_account(&self.pool, account_id).await?;
+    pub(crate) async fn delete_photo(
+        &self,
+        pool: &PgPool,
+        account_id: Uuid,
+        key: Uuid,
+    ) -> Result<(), ApiError> {
+        let mut transaction = lock_account(pool, account_id).await?;
         repository::delete_photos(&mut transaction, account_id, &[key]).await?;
         transaction.commit().await?;
-        Ok(self.delete_due_files(account_id).await?)
+        Ok(self.delete_due_files(pool, account_id).await?)
     }
 
     /// Removes the account's deleted, replaced and abandoned files. A file that cannot be removed
     /// stays queued for the scheduled cleanup.
-    pub(crate) async fn delete_due_files(&self, account_id: Uuid) -> sqlx::Result<()> {
+    pub(crate) async fn delete_due_files(
+        &self,
+        pool: &PgPool,
+        account_id: Uuid,
+    ) -> sqlx::Result<()> {
         let mut removed_file_ids = Vec::new();
-        for file_id in repository::list_due_files(&self.pool, account_id).await? {
+        for file_id in repository::list_due_files(pool, account_id).await? {
             match self.directory.remove_file(file_id).await {
                 Ok(()) => removed_file_ids.push(file_id),
                 Err(error) => tracing::warn!(%file_id, %error, "Photo file deletion failed"),
@@ -112,12 +118,12 @@ impl PhotoStorage {
         if removed_file_ids.is_empty() {
             return Ok(());
         }
-        repository::dequeue_files(&self.pool, &removed_file_ids).await
+        repository::dequeue_files(pool, &removed_file_ids).await
     }
 
-    pub(crate) async fn delete_all_due_files(&self) -> sqlx::Result<()> {
-        for account_id in repository::list_accounts_with_due_files(&self.pool).await? {
-            self.delete_due_files(account_id).await?;
+    pub(crate) async fn delete_all_due_files(&self, pool: &PgPool) -> sqlx::Result<()> {
+        for account_id in repository::list_accounts_with_due_files(pool).await? {
+            self.delete_due_files(pool, account_id).await?;
         }
         Ok(())
     }

@@ -87,7 +87,7 @@ pub async fn push_changes(
                 .await?;
         photos::delete_photos(&mut transaction, account.id, &photo_keys).await?;
         transaction.commit().await?;
-        photo_storage.delete_due_files(account.id).await?;
+        photo_storage.delete_due_files(&pool, account.id).await?;
     }
     Ok(web::Json(PushResponse { results }))
 }

@@ -1,7 +1,7 @@
 use std::net::SocketAddr;
 
 use reqwest::{Method, RequestBuilder, Response};
-use serde_json::Value;
+use serde_json::{Value, json};
 
 use super::TEST_TIMEOUT;
 
@@ -58,6 +58,15 @@ impl ApiClient {
 
     pub fn delete(&self, path: &str) -> RequestBuilder {
         self.request(Method::DELETE, path)
+    }
+
+    pub fn request_code(&self, email: &str) -> RequestBuilder {
+        self.post("/auth/code").json(&json!({"email": email}))
+    }
+
+    pub fn verify_code(&self, email: &str, code: &str) -> RequestBuilder {
+        self.post("/auth/verify")
+            .json(&json!({"email": email, "code": code}))
     }
 }
 
