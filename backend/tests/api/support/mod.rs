@@ -6,8 +6,10 @@ mod fake_receipt_verifier;
 mod mailer;
 mod partial_upload;
 mod photos;
+mod process;
 mod records;
 mod server;
+mod smtp_listener;
 
 use std::time::Duration;
 
@@ -16,8 +18,10 @@ pub use database::*;
 pub use event_socket::*;
 pub use partial_upload::*;
 pub use photos::*;
+pub use process::*;
 pub use records::*;
 pub use server::*;
+pub use smtp_listener::*;
 
 /// Only a failing test waits this long.
 pub const TEST_TIMEOUT: Duration = Duration::from_secs(60);

@@ -2,7 +2,10 @@ use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
 use uuid::Uuid;
 
-use super::{ApiClient, TestServer, build_jpeg_of_size, wait_until};
+use super::{
+    ApiClient, MULTIPART_CONTENT_TYPE, TestServer, build_jpeg_of_size, build_multipart_body,
+    wait_until,
+};
 
 /// A `PUT /photos/{key}` that is paused halfway through its body.
 pub struct PartialUpload {
@@ -16,11 +19,10 @@ impl PartialUpload {
     /// Returns when the partial file is in the photo directory of `server`.
     pub async fn start(server: &TestServer, client: &ApiClient) -> Self {
         let (key, photo) = (Uuid::new_v4(), build_jpeg_of_size(100_000));
-        let part_header = "--boundary\r\nContent-Disposition: form-data; name=\"photo\"\r\n\r\n";
-        let mut body = [part_header.as_bytes(), &photo, b"\r\n--boundary--\r\n"].concat();
+        let mut body = build_multipart_body(&photo);
         let request_head = format!(
             "PUT /photos/{key} HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer {}\r\n\
-             Content-Type: multipart/form-data; boundary=boundary\r\nContent-Length: {}\r\n\r\n",
+             Content-Type: {MULTIPART_CONTENT_TYPE}\r\nContent-Length: {}\r\n\r\n",
             client.token.as_ref().unwrap(),
             body.len(),
         );

@@ -8,9 +8,12 @@ use uuid::Uuid;
 
 use super::{ApiClient, assert_status};
 
-/// A square of random pixels, so that no two photos have the same bytes.
+pub const MULTIPART_CONTENT_TYPE: &str = "multipart/form-data; boundary=boundary";
+
 pub fn build_image(format: ImageFormat, side_length: u32) -> Vec<u8> {
-    let image = RgbImage::from_fn(side_length, side_length, |_, _| Rgb(rand::random()));
+    let image = RgbImage::from_fn(side_length, side_length, |x, y| {
+        Rgb([x as u8, y as u8, 128])
+    });
     let mut bytes = Vec::new();
     image
         .write_to(&mut Cursor::new(&mut bytes), format)
@@ -18,8 +21,9 @@ pub fn build_image(format: ImageFormat, side_length: u32) -> Vec<u8> {
     bytes
 }
 
+/// Has a unique suffix, so that no two photos are equal.
 pub fn build_jpeg() -> Vec<u8> {
-    build_image(ImageFormat::Jpeg, 16)
+    [build_image(ImageFormat::Jpeg, 16), Uuid::new_v4().into()].concat()
 }
 
 /// A valid JPEG, padded to `byte_count`.
@@ -31,6 +35,12 @@ pub fn build_jpeg_of_size(byte_count: usize) -> Vec<u8> {
 
 pub fn build_photo_form(bytes: impl Into<Vec<u8>>) -> Form {
     Form::new().part("photo", Part::bytes(bytes.into()).file_name("photo.jpg"))
+}
+
+/// The bytes of a photo form, for a test that splits or corrupts them.
+pub fn build_multipart_body(photo: &[u8]) -> Vec<u8> {
+    let part_header = "--boundary\r\nContent-Disposition: form-data; name=\"photo\"\r\n\r\n";
+    [part_header.as_bytes(), photo, b"\r\n--boundary--\r\n"].concat()
 }
 
 impl ApiClient {
