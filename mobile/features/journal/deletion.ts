@@ -4,13 +4,13 @@ import { formatRecordCounts } from '@/lib/recordCounts';
 import {
   type AppThunk,
   deleteRecord,
+  findDescendants,
   patchRecord,
   type RecordChange,
   type RecordReference,
   type RootState,
   selectRecords,
 } from '@/store';
-import { findDescendants } from '@/store/cascade';
 
 import { listPersonPhotos } from './timeline';
 

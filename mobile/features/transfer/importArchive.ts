@@ -67,6 +67,10 @@ async function listPhotoCopies(
   );
 }
 
+function isChanged({ local, result }: RecordPlan): boolean {
+  return !isEqual(local, result);
+}
+
 function buildChange(
   { collection, local, result }: RecordPlan,
   copiedPath: string | undefined,
@@ -112,10 +116,7 @@ export function previewImport(source: ZipSource): AppThunk<Promise<ImportPreview
     );
     return {
       archive,
-      additions: describeRecords(
-        collections,
-        records.filter(({ local }) => !local),
-      ),
+      additions: describeRecords(collections, records.filter(isChanged)),
       conflicts: describeRecords(
         collections,
         records.filter(({ result }, index) => !isEqual(result, alternatives[index]?.result)),
@@ -144,7 +145,7 @@ export function importArchive(
       const copiedPaths = new Map(copies.map(({ record, path }) => [record.imported, path]));
       // Planned again, because sync can change records while the photos are copied.
       const changes = planRecords()
-        .filter(({ local, result }) => !isEqual(local, result))
+        .filter(isChanged)
         .map((record) => buildChange(record, copiedPaths.get(record.imported)));
       await dispatch(commitChanges(changes, ownerId));
     } finally {

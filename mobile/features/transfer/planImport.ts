@@ -7,6 +7,7 @@ import {
   type BaseRecord,
   type Collection,
   type CollectionRegistry,
+  findDescendants,
   formatReference,
   getField,
   getRecordPhotoPath,
@@ -14,7 +15,6 @@ import {
   type RootState,
   selectRecord,
 } from '@/store';
-import { findDescendants } from '@/store/cascade';
 
 import type { Archive } from './readArchive';
 

@@ -11,6 +11,8 @@ import {
   SegmentedControl,
   Text,
 } from '@/components/ui';
+import { PersonAnalyses } from '@/features/analyzer';
+import { PersonColorResults } from '@/features/color';
 import type { Person } from '@/features/people';
 import type { Photo } from '@/features/photos';
 import { formatCalendarDate } from '@/lib/dates';
@@ -105,6 +107,12 @@ export function PersonJournal({ person, isTab = false }: PersonJournalProps): Re
             {segment === 'photos' && <PhotosOverview person={person} photos={photos} />}
             {segment === 'notes' && (
               <NotesOverview person={person} hasVisitNotes={notes.length > 0} />
+            )}
+            {segment === 'analyses' && (
+              <>
+                <PersonAnalyses personId={personId} />
+                <PersonColorResults personId={personId} />
+              </>
             )}
           </View>
         }

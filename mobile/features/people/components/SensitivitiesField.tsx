@@ -98,7 +98,8 @@ export function SensitivitiesField({
   const sensitivities = value ?? [];
 
   function removeSensitivity(sensitivity: string): void {
-    onChange(sensitivities.filter((other) => other !== sensitivity));
+    const others = sensitivities.filter((other) => other !== sensitivity);
+    onChange(others.length > 0 ? others : null);
   }
 
   return (
