@@ -33,8 +33,9 @@ export function selectOwnerId(state: RootState): string {
   return state.records.ownerId;
 }
 
+/** Counts the unreadable records that neither sync nor the user has replaced. */
 export function selectQuarantinedCount(state: RootState): number {
-  return state.records.quarantinedCount;
+  return state.records.unreadableKeys.length;
 }
 
 /** The credentials that requests may use now. Never those of an account other than the owner. */

@@ -68,6 +68,11 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(TEST_EMAIL);
   });
 
+  test('at a send limit, an earlier code can still be entered', async () => {
+    await requestCode(TEST_EMAIL, buildErrorResponse(429, 'too_many_codes', 'Wait a minute.'));
+    expect(await screen.findByLabelText('Six-digit code')).toBeOnTheScreen();
+  });
+
   test('a wrong code shows the server’s message', async () => {
     await requestCode(TEST_EMAIL);
     await typeText('Six-digit code', '000000');
@@ -158,7 +163,7 @@ describe('sign-out', () => {
   test('keeps data that has no backup for the next sign-in', async () => {
     await signOutWithUnsentClient();
     await signIn();
-    await waitForRoute('Home');
+    await screen.findByText('1 client');
     expect(await readStoredRecords('clients')).toEqual([client]);
   });
 

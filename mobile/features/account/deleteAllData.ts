@@ -1,4 +1,5 @@
 import { createRequestConfig } from '@/features/sync';
+import { ApiError } from '@/lib/api';
 import {
   eraseActiveOwner,
   selectCredentials,
@@ -8,6 +9,7 @@ import {
 } from '@/store';
 
 import { expireSession, isUnauthorized } from './restoreSession';
+import { selectSession } from './session';
 import { clearSessionData } from './signOut';
 
 function deleteServerAccount(credentials: Credentials): AppThunk<Promise<void>> {
@@ -31,6 +33,10 @@ function deleteServerAccount(credentials: Credentials): AppThunk<Promise<void>> 
 export function deleteAllData(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const credentials = selectCredentials(getState());
+    const hasServerAccount = ['signed_in', 'expired'].includes(selectSession(getState()).status);
+    if (hasServerAccount && !credentials) {
+      throw new ApiError('Sign in again to delete your account.', 'unauthenticated', 401);
+    }
     dispatch(suspensionChanged(true));
     try {
       if (credentials) await dispatch(deleteServerAccount(credentials));

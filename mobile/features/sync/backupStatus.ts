@@ -6,6 +6,8 @@ import type { SyncState } from '@/store';
 
 import { hasPendingWork, type PendingWork } from './pendingWork';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface BackupFacts {
   hasSession: boolean;
   isEnabled: boolean;
@@ -23,7 +25,7 @@ export interface BackupStatus {
 }
 
 export function formatBackupTime(timestamp: string): string {
-  return formatTimestamp(timestamp, 'MMM d, h:mm a');
+  return formatTimestamp(timestamp, 'MMM d, h:mm a').replaceAll(' ', NO_BREAK_SPACE);
 }
 
 export function formatPendingWork({

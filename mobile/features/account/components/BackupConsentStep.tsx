@@ -26,8 +26,8 @@ export function BackupConsentStep({ onDone }: { onDone: () => void }): ReactElem
       }
     >
       <AccountHeading icon="cloud-upload-outline" title="Back up to your account?">
-        You’re signed in as <Text variant="rowTitle">{email}</Text>. Nothing uploads until you say
-        so.
+        Nothing uploads until you say so. You’re signed in as{' '}
+        <Text variant="rowTitle">{email}</Text>
       </AccountHeading>
       <DataSummary title="What will upload" />
       <Text variant="secondary" className="px-1">

@@ -44,6 +44,7 @@ export function CodeStep({
     if (submittedCode.length < CODE_LENGTH) return setErrorMessage('Enter all six digits.');
     return onSubmit(submittedCode).catch((error: unknown) => {
       if (!(error instanceof ApiError)) throw error;
+      if (error.code === 'invalid_code') setCode('');
       setErrorMessage(error.message);
     });
   }, SAVE_FAILED_MESSAGE);

@@ -81,7 +81,7 @@ export function DeleteDataScreen(): ReactElement {
       <DataSummary
         title="What will be deleted"
         tone="danger"
-        leadingItems={email === null ? [] : [`The account ${email} and its backup`]}
+        leadingItems={email === null ? [] : [`Your account and its backup\n${email}`]}
       />
       <Text variant="secondary" className="px-1">
         Your reminders stop too. A subscription continues until you cancel it in your app store. To

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { useToast } from '@/components/ui';
 import { selectIsBackupEnabled } from '@/features/sync';
+import { ApiError } from '@/lib/api';
 import { useAppStore } from '@/store';
 
 import { BackupConsentStep } from '../components/BackupConsentStep';
@@ -20,6 +22,7 @@ export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const store = useAppStore();
   const session = useSession();
+  const showToast = useToast();
   const [step, setStep] = useState<Step>('email');
   const [sentCode, setSentCode] = useState({ email: session.email ?? '', resendAtMs: 0 });
 
@@ -28,10 +31,19 @@ export function SignInScreen(): ReactElement {
   }, [navigation]);
 
   async function sendCode(email: string): Promise<void> {
+    await store.dispatch(requestSignInCode(email));
+    setSentCode({ email, resendAtMs: Date.now() + RESEND_INTERVAL_MS });
+  }
+
+  async function submitEmail(email: string): Promise<void> {
     const isAlreadySent = email === sentCode.email && Date.now() < sentCode.resendAtMs;
     if (!isAlreadySent) {
-      await store.dispatch(requestSignInCode(email));
-      setSentCode({ email, resendAtMs: Date.now() + RESEND_INTERVAL_MS });
+      await sendCode(email).catch((error: unknown) => {
+        // At a send limit, the user can still enter the code that was sent earlier.
+        if (!(error instanceof ApiError && error.code === 'too_many_codes')) throw error;
+        setSentCode({ email, resendAtMs: 0 });
+        showToast({ message: error.message, tone: 'info' });
+      });
     }
     setStep('code');
   }
@@ -55,5 +67,5 @@ export function SignInScreen(): ReactElement {
       />
     );
   }
-  return <EmailStep initialEmail={sentCode.email} onSubmit={sendCode} />;
+  return <EmailStep initialEmail={sentCode.email} onSubmit={submitEmail} />;
 }

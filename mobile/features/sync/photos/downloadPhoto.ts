@@ -8,7 +8,7 @@ import { createRequestConfig } from '../syncContext';
 export function downloadPhoto(path: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, services }) => {
     const credentials = selectCredentials(getState());
-    if (!credentials) throw new ApiError('Sign in to download this photo.', 'unauthorized', 401);
+    if (!credentials) throw new ApiError('Sign in to download this photo.', 'unauthenticated', 401);
     const response = await api.get<ArrayBuffer>(`/photos/${getPhotoKey(path)}`, {
       ...createRequestConfig(credentials),
       responseType: 'arraybuffer',

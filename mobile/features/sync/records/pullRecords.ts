@@ -4,7 +4,6 @@ import {
   pageReceived,
   parseRecordData,
   planPut,
-  selectQuarantinedCount,
   writeEntries,
   type AppThunk,
   type RecordEntry,
@@ -23,7 +22,7 @@ const PAGE_SIZE = 2_000;
 /** Starts over after a record was quarantined, which restores it from the server. */
 function selectInitialCursor(state: RootState): number {
   const { cursor, quarantinedCount } = selectCheckpoint(state);
-  return quarantinedCount === selectQuarantinedCount(state) ? cursor : 0;
+  return quarantinedCount === state.records.quarantinedCount ? cursor : 0;
 }
 
 function storePage(context: SyncContext, page: SyncPage): AppThunk<Promise<void>> {
