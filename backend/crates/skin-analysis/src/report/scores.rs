@@ -16,19 +16,20 @@ pub const RETEST_VARIATION: SkinScores = SkinScores {
     aging: 8,
 };
 
+const MAX_SCORE: f32 = 100.0;
 const PORE_WEIGHT: f32 = 0.2;
 const UNEVEN_PIGMENT_WEIGHT: f32 = 0.006;
 const CONGESTION_SCALE: Scale = Scale {
-    knee: 1.3e-5,
-    points_per_doubling: 12.0,
+    knee: 1.35e-5,
+    points_per_doubling: 14.5,
 };
 const PHOTODAMAGE_SCALE: Scale = Scale {
-    knee: 1.7e-5,
-    points_per_doubling: 12.0,
+    knee: 2.3e-5,
+    points_per_doubling: 14.5,
 };
 const AGING_SCALE: Scale = Scale {
-    knee: 2.8e-4,
-    points_per_doubling: 19.0,
+    knee: 4.8e-4,
+    points_per_doubling: 30.0,
 };
 
 /// Higher scores mean more visible features.
@@ -46,7 +47,7 @@ pub struct SkinScores {
 }
 
 /// Logarithmic above `knee`, so it separates clear faces and still has range for heavily marked
-/// ones. Below `knee` it approaches 0 smoothly.
+/// ones. It approaches 0 and `MAX_SCORE` smoothly, without clipping.
 struct Scale {
     knee: f32,
     points_per_doubling: f32,
@@ -55,9 +56,7 @@ struct Scale {
 impl Scale {
     fn convert_to_score(&self, strength: f32) -> u8 {
         let doubling_count = (strength / self.knee).hypot(1.0).log2();
-        (self.points_per_doubling * doubling_count)
-            .round()
-            .min(100.0) as u8
+        (MAX_SCORE * (self.points_per_doubling * doubling_count / MAX_SCORE).tanh()).round() as u8
     }
 }
 
@@ -89,12 +88,11 @@ pub fn calculate_scores(
     }
 }
 
-/// Lines appear first around the eyes. Ridges on the nose and chin are mostly shape and stubble.
+/// Lines appear first around the eyes. Ridges on the nose and chin are partly shape and stubble.
 fn get_line_weight(region: RegionName) -> f32 {
     match region {
-        RegionName::LeftUnderEye | RegionName::RightUnderEye => 1.5,
-        RegionName::LeftCheek | RegionName::RightCheek => 1.0,
-        RegionName::Forehead => 0.6,
-        RegionName::Nose | RegionName::Chin => 0.2,
+        RegionName::LeftUnderEye | RegionName::RightUnderEye => 2.0,
+        RegionName::Forehead | RegionName::LeftCheek | RegionName::RightCheek => 1.0,
+        RegionName::Nose | RegionName::Chin => 0.5,
     }
 }

@@ -9,9 +9,10 @@ const EYE_DISTANCE: f32 = 128.0;
 const WIDTH: usize = 304;
 const HEIGHT: usize = 400;
 const EYE_ROW: f32 = 136.0;
-/// The mesh ends at mid-forehead, so its top edge is moved up by `FOREHEAD_EXTENSION`.
-const MESH_TOP_EDGE: [usize; 5] = [67, 109, 10, 338, 297];
-const FOREHEAD_EXTENSION: Point = Point::new(0.0, -12.0);
+/// The top edges of the mesh and of the brows. `FOREHEAD_OFFSET` moves them up, because the mesh
+/// ends at mid-forehead and the forehead region must keep clear of the brows.
+const FOREHEAD_EDGES: [usize; 11] = [67, 109, 10, 338, 297, 334, 296, 336, 107, 66, 105];
+const FOREHEAD_OFFSET: Point = Point::new(0.0, -12.0);
 const GAMMA: f32 = 2.2;
 /// Linear light added before the logarithm, which would otherwise amplify noise near black.
 const BLACK_OFFSET: f32 = 0.002;
@@ -45,8 +46,8 @@ impl AlignedFace {
             .iter()
             .map(|&point| crop.map_from_source(point))
             .collect();
-        for index in MESH_TOP_EDGE {
-            landmarks[index] = landmarks[index] + FOREHEAD_EXTENSION;
+        for index in FOREHEAD_EDGES {
+            landmarks[index] = landmarks[index] + FOREHEAD_OFFSET;
         }
         let pixels = Plane::new(WIDTH, resample_crop(&photo.pixels, &crop));
         let density = pixels.map(|pixel| pixel.map(convert_to_density));

@@ -10,20 +10,20 @@ use crate::imaging::plane::Plane;
 
 const MAX_DETECTIONS_PER_KIND: usize = 48;
 /// Weaker peaks add to a score but are too faint to point out in the photo.
-const MIN_MARK_STRENGTH: f32 = 0.008;
-const MIN_PORE_STRENGTH: f32 = 0.008;
+const MIN_MARK_STRENGTH: f32 = 0.01;
+const MIN_PORE_STRENGTH: f32 = 0.01;
 const MIN_LINE_STRENGTH: f32 = 0.012;
 /// Peaks of one map within this distance belong to one feature.
 const MIN_SEPARATION: f32 = 4.0;
 const MAX_RADIUS: usize = 10;
 const LINE_RADIUS: f32 = 1.0;
 /// A traced line ends where its strength falls below this value.
-const LINE_END_STRENGTH: f32 = 0.003;
+const LINE_END_STRENGTH: f32 = 0.001;
 const LINE_STEP: f32 = 2.0;
-const MIN_LINE_POINT_COUNT: usize = 8;
+const MIN_LINE_POINT_COUNT: usize = 7;
 const MAX_LINE_STEP_COUNT: usize = 40;
 /// Cosine of the sharpest turn between two steps of a line.
-const MIN_TURN_COSINE: f32 = 0.9;
+const MIN_TURN_COSINE: f32 = 0.85;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -65,6 +65,7 @@ fn find_blobs(regions: &[&Region], features: &FeatureMaps) -> Vec<Detection> {
         red_marks,
         dark_spots,
         pores,
+        is_pore_sized,
         ..
     } = features;
     let marks = red_marks.map_indices(|index| red_marks[index] + dark_spots[index]);
@@ -89,10 +90,12 @@ fn find_blobs(regions: &[&Region], features: &FeatureMaps) -> Vec<Detection> {
         } else {
             DetectionKind::DarkSpot
         };
-        add_blob(kind, region, &marks, index);
+        if !is_pore_sized[index] {
+            add_blob(kind, region, &marks, index);
+        }
     }
     for (region, index) in find_peaks(regions, pores, MIN_PORE_STRENGTH) {
-        if marks[index] < MIN_MARK_STRENGTH {
+        if is_pore_sized[index] {
             add_blob(DetectionKind::Pore, region, pores, index);
         }
     }
@@ -104,10 +107,12 @@ fn find_lines(regions: &[&Region], features: &FeatureMaps) -> Vec<Detection> {
     for (region, index) in find_peaks(regions, &features.lines, MIN_LINE_STRENGTH) {
         let center = features.lines.get_position(index);
         let is_untraced = |point: &Point| !lines.iter().any(|line| line.is_near(*point));
-        if !is_untraced(&center) {
+        let tangent = get_tangent(features, index);
+        // A vertical ridge on the nose is the shadow beside its bridge.
+        let is_shadow = region == RegionName::Nose && tangent.y.abs() > tangent.x.abs();
+        if is_shadow || !is_untraced(&center) {
             continue;
         }
-        let tangent = get_tangent(features, index);
         let mut path: Vec<Point> = trace_line(features, center, tangent * -1.0)
             .take_while(is_untraced)
             .collect();

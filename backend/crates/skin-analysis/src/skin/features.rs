@@ -15,13 +15,15 @@ use crate::imaging::plane::{Plane, Ramp};
 const FINE_SIGMA: f32 = 1.27;
 /// Filter scale of red marks and dark spots.
 const MARK_SIGMA: f32 = 2.2;
+/// Ratio of the responses at those two scales for a blob about 1.5 mm wide.
+const PORE_RESPONSE_RATIO: f32 = 1.3;
 const BACKGROUND_SIGMA: f32 = 6.0;
 /// Distance over which a line must keep its direction.
 const COHERENCE_SIGMA: f32 = 2.0;
 const HIGHLIGHT_SIGMA: f32 = 1.0;
 const HIGHLIGHT_QUANTILE: f32 = 0.95;
 /// Keeps noise from being amplified in a photo with flat light.
-const HIGHLIGHT_CONTRAST_FLOOR: f32 = 0.04;
+const HIGHLIGHT_CONTRAST_FLOOR: f32 = 0.03;
 const TYPICAL_HIGHLIGHT_CONTRAST: f32 = 0.1;
 
 const MARK_THRESHOLD: Threshold = Threshold::new(0.012, 4.0);
@@ -31,10 +33,10 @@ const LINE_THRESHOLD: Threshold = Threshold::new(0.003, 2.0);
 /// Upper limits, so that one hair or shadow cannot outweigh a whole region.
 const MAX_PORE_STRENGTH: f32 = 0.02;
 const MAX_PIGMENT_STRENGTH: f32 = 0.04;
-const MAX_LINE_STRENGTH: f32 = 0.03;
+const MAX_LINE_STRENGTH: f32 = 0.025;
 /// Fraction of a mark's green contrast that is absent from the red channel. Melanin absorbs
 /// both channels, whereas hemoglobin absorbs little red.
-const HEMOGLOBIN_FRACTION: Ramp = Ramp::new(0.1, 0.7);
+const HEMOGLOBIN_FRACTION: Ramp = Ramp::new(0.15, 0.7);
 
 /// Contrast above the threshold, multiplied by the skin mask.
 pub struct FeatureMaps {
@@ -45,6 +47,8 @@ pub struct FeatureMaps {
     pub lines: Plane,
     /// The local mean of [`Curvature::doubled_normal`], weighted by ridge strength.
     pub line_normals: Plane<Point>,
+    /// Whether a blob here responds more at the scale of a pore than at the scale of a mark.
+    pub is_pore_sized: Plane<bool>,
 }
 
 impl FeatureMaps {
@@ -57,7 +61,9 @@ impl FeatureMaps {
                 (excess / reflection.global_contrast).clamp(0.0, limit) * mask.weights[index]
             })
         };
-        let (red_marks, dark_spots) = measure_marks(face, mask, &reflection);
+        let green = face.density.map(|[_, green, _]| green);
+        let mark_curvature = calculate_curvature(&green, MARK_SIGMA);
+        let (red_marks, dark_spots) = measure_marks(face, mask, &mark_curvature, &reflection);
         let (ridges, line_normals) = measure_coherent_ridges(&fine_curvature);
         let small_blobs = fine_curvature.map(Curvature::blob_strength);
         let pigment = measure_pigment_variation(face);
@@ -68,6 +74,9 @@ impl FeatureMaps {
             uneven_pigment: normalize(pigment, PIGMENT_THRESHOLD, MAX_PIGMENT_STRENGTH),
             lines: normalize(ridges, LINE_THRESHOLD, MAX_LINE_STRENGTH),
             line_normals,
+            is_pore_sized: green.map_indices(|index| {
+                fine_curvature[index].mean > PORE_RESPONSE_RATIO * mark_curvature[index].mean
+            }),
         }
     }
 }
@@ -116,8 +125,12 @@ impl Reflection {
 
 /// Returns the red marks and the dark spots. The green channel gives a mark's strength, and color
 /// only divides it between the two, because JPEG compression distorts the color of small marks.
-fn measure_marks(face: &AlignedFace, mask: &SkinMask, reflection: &Reflection) -> (Plane, Plane) {
-    let green = calculate_curvature(&face.density.map(|[_, green, _]| green), MARK_SIGMA);
+fn measure_marks(
+    face: &AlignedFace,
+    mask: &SkinMask,
+    green: &Plane<Curvature>,
+    reflection: &Reflection,
+) -> (Plane, Plane) {
     let redness = calculate_curvature(&face.redness, MARK_SIGMA);
     let marks = green.map_indices(|index| {
         let excess = green[index].blob_strength() - reflection.get_threshold(MARK_THRESHOLD, index);

@@ -19,11 +19,11 @@ pub enum RegionName {
 /// Mesh indices of each outline. They keep clear of brows, lashes, nostrils and lips.
 #[rustfmt::skip]
 const OUTLINES: [(RegionName, &[usize]); 7] = [
-    (RegionName::Forehead, &[67, 109, 10, 338, 297, 333, 299, 337, 9, 108, 69, 104]),
-    (RegionName::LeftCheek, &[346, 347, 330, 329, 371, 266, 425, 427, 434, 416, 376, 352]),
-    (RegionName::RightCheek, &[117, 118, 101, 100, 142, 36, 205, 207, 214, 192, 147, 123]),
+    (RegionName::Forehead, &[67, 109, 10, 338, 297, 333, 334, 296, 336, 8, 107, 66, 105, 104]),
+    (RegionName::LeftCheek, &[346, 347, 330, 329, 371, 266, 426, 436, 432, 434, 416, 376, 352]),
+    (RegionName::RightCheek, &[117, 118, 101, 100, 142, 36, 206, 216, 212, 214, 192, 147, 123]),
     (RegionName::Nose, &[168, 351, 412, 437, 420, 363, 275, 4, 45, 134, 198, 217, 188, 122]),
-    (RegionName::Chin, &[200, 421, 418, 262, 396, 175, 171, 32, 194, 201]),
+    (RegionName::Chin, &[200, 421, 418, 424, 431, 262, 396, 175, 171, 32, 211, 204, 194, 201]),
     (RegionName::LeftUnderEye, &[265, 261, 448, 449, 450, 451, 350, 329, 330, 347, 346, 340]),
     (RegionName::RightUnderEye, &[35, 31, 228, 229, 230, 231, 121, 100, 101, 118, 117, 111]),
 ];

@@ -22,11 +22,11 @@ pub const SKIN_TONES: [Color; 4] = [
 /// Three on each cheek.
 pub const CHEEK_POSITIONS: [Position; 6] = [
     (268.0, 552.0),
-    (296.0, 574.0),
-    (262.0, 594.0),
+    (294.0, 568.0),
+    (258.0, 594.0),
     (478.0, 556.0),
     (508.0, 562.0),
-    (500.0, 596.0),
+    (506.0, 596.0),
 ];
 
 const CENTER_X: f32 = WIDTH as f32 / 2.0;
@@ -107,7 +107,8 @@ impl FaceDrawing {
             2.0,
             Solid([112.0, 140.0, 128.0]),
         );
-        canvas.fill_ellipse((CENTER_X, 770.0), (98.0, 150.0), 2.0, shaded_skin);
+        canvas.fill_ellipse((CENTER_X, 790.0), (88.0, 130.0), 2.0, shaded_skin);
+        canvas.fill_lens((CENTER_X, 836.0), 132.0, (-34.0, 104.0), shaded_skin);
         canvas.fill_ellipse((CENTER_X, 745.0), (84.0, 50.0), 16.0, Tint(SHADOW));
         for side in [-1.0, 1.0] {
             canvas.fill_ellipse(
@@ -241,9 +242,9 @@ pub fn draw_two_faces() -> RgbImage {
     imageops::resize(&image, 1024, 683, imageops::Triangle)
 }
 
-pub fn encode_jpeg(image: &RgbImage) -> Vec<u8> {
+pub fn encode_jpeg(image: &RgbImage, quality: u8) -> Vec<u8> {
     let mut bytes = Vec::new();
-    JpegEncoder::new_with_quality(&mut bytes, 92)
+    JpegEncoder::new_with_quality(&mut bytes, quality)
         .encode_image(image)
         .expect("JPEG encoding failed");
     bytes
