@@ -1,13 +1,13 @@
+//! The Skin Analyzer endpoint. A photo exists only in memory, for the duration of its request.
+
+mod engine;
+mod errors;
+mod handlers;
+
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::config::Settings;
+pub use engine::{AnalysisEngine, QUEUE_CAPACITY};
 
-pub struct AnalysisEngine;
-
-impl AnalysisEngine {
-    pub fn load(_settings: &Settings) -> anyhow::Result<Self> {
-        Ok(Self)
-    }
+pub fn configure(config: &mut ServiceConfig) {
+    config.service(handlers::analyze_skin);
 }
-
-pub fn configure(_config: &mut ServiceConfig) {}
