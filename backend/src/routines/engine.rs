@@ -1,0 +1,61 @@
+use anyhow::Context;
+use label_parser::Ingredient;
+use serde::Deserialize;
+
+use super::concerns::ConcernWeights;
+use super::models::{GenerateRoutineRequest, RoutineDraft};
+use super::notes::build_notes;
+use super::restrictions::Restrictions;
+use super::rules::Rules;
+use super::selection::{select_botanicals, select_treatments};
+use super::sensitivities::{SensitivityGroup, SensitivityIndex};
+use super::steps::{build_steps, build_treatment_step, number_steps};
+use crate::config::Settings;
+
+const RULES_JSON: &str = include_str!("../../../data/routine-rules.json");
+const LIBRARY_JSON: &str = include_str!("../../../data/ingredients.json");
+const VOCABULARY_JSON: &str = include_str!("../../../data/ingredient-vocabulary.json");
+
+#[derive(Deserialize)]
+struct Vocabulary {
+    groups: Vec<SensitivityGroup>,
+}
+
+pub struct RoutineEngine {
+    rules: Rules,
+    sensitivity_index: SensitivityIndex,
+}
+
+impl RoutineEngine {
+    pub fn load(_settings: &Settings) -> anyhow::Result<Self> {
+        Self::from_rules_json(RULES_JSON)
+    }
+
+    pub fn from_rules_json(rules_json: &str) -> anyhow::Result<Self> {
+        let library: Vec<Ingredient> =
+            serde_json::from_str(LIBRARY_JSON).context("failed to parse data/ingredients.json")?;
+        let vocabulary: Vocabulary = serde_json::from_str(VOCABULARY_JSON)
+            .context("failed to parse data/ingredient-vocabulary.json")?;
+        Ok(Self {
+            rules: Rules::parse(rules_json, &library).context("invalid routine rules")?,
+            sensitivity_index: SensitivityIndex::new(&library, &vocabulary.groups),
+        })
+    }
+
+    pub fn generate_draft(&self, request: &GenerateRoutineRequest) -> RoutineDraft {
+        let rules = &self.rules;
+        let restrictions = Restrictions::new(rules, &self.sensitivity_index, request);
+        let weights = ConcernWeights::new(&rules.selection, request);
+        let selection = select_treatments(rules, &restrictions, &weights);
+        let botanicals = select_botanicals(rules, &restrictions, &weights);
+        RoutineDraft {
+            steps: build_steps(rules, &restrictions, &weights, &selection),
+            botanical_options: number_steps(
+                botanicals
+                    .iter()
+                    .map(|botanical| build_treatment_step(botanical, &weights)),
+            ),
+            notes: build_notes(&rules.selection, request, &restrictions, &selection),
+        }
+    }
+}

@@ -1,1 +1,0 @@
-//! `POST /routines/generate`.
