@@ -1,0 +1,230 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  Button,
+  DiscardGuard,
+  MultipleChoiceChips,
+  Notice,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Text,
+  useToast,
+} from '@/components/ui';
+import { concernLabels } from '@/constants/skin';
+import {
+  ContraindicationsField,
+  MissingPersonScreen,
+  patchSkinProfile,
+  type Person,
+  SensitivitiesField,
+  usePerson,
+} from '@/features/people';
+import type { SkinProfile } from '@/features/profile';
+import { useToday } from '@/hooks/clock';
+import { useCommit } from '@/hooks/useCommit';
+import { useSaveAndLeave } from '@/hooks/useSaveAndLeave';
+import { createId } from '@/lib/ids';
+import { buildOptions, listKeys } from '@/lib/options';
+import { putRecord } from '@/store';
+
+import { FrequencyList, SkinTypeOptions } from '../components/BuilderFields';
+import { ReminderFields } from '../components/ReminderFields';
+import { RoutineNotices } from '../components/RoutineSettings';
+import { StepEditor } from '../components/StepEditor';
+import { WarningList } from '../components/WarningList';
+import { useWarnings } from '../hooks/useWarnings';
+import { createRoutine } from '../records';
+import { answeredProfileSchema } from '../rules/answers';
+import { suggestBasicSteps } from '../rules/defaults';
+import type { StepsUpdate } from '../rules/steps';
+import { type Routine, routineCollection, type Step } from '../schema';
+
+const pageTexts = {
+  concerns: {
+    title: 'What should it work on?',
+    message: 'Pick any concerns, or none for everyday care.',
+  },
+  skinType: {
+    title: 'Which skin type fits best?',
+    message: 'Think of bare skin, an hour after washing.',
+  },
+  safety: { title: 'Anything to avoid?', message: 'Every step is checked against these answers.' },
+  products: {
+    title: 'Choose the products',
+    message: 'We started with the basics. Tap one to change it, or drag to reorder.',
+  },
+  frequency: {
+    title: 'How often?',
+    message: 'Basics suit every day. Start an acid or a retinoid on two days a week.',
+  },
+};
+type Page = keyof typeof pageTexts;
+
+function findPageError(
+  page: Page,
+  profile: SkinProfile,
+  steps: readonly Step[],
+): string | undefined {
+  const findError = (field: keyof SkinProfile): string | undefined =>
+    answeredProfileSchema.shape[field].safeParse(profile[field]).error?.issues[0]?.message;
+  if (page === 'concerns' || page === 'skinType') return findError(page);
+  if (page === 'safety') return findError('contraindications') ?? findError('sensitivities');
+  return steps.length === 0 ? 'Add at least one step.' : undefined;
+}
+
+function RoutineBuilder({ person }: { person: Person }): ReactElement {
+  const commit = useCommit();
+  const showToast = useToast();
+  const today = useToday();
+  const [routineId] = useState(createId);
+  const [pages] = useState(() =>
+    listKeys(pageTexts).filter((page) => page !== 'safety' || findPageError(page, person, [])),
+  );
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
+  const [answers, setAnswers] = useState<Partial<SkinProfile>>({});
+  const [edits, setEdits] = useState<Partial<Routine>>({});
+
+  const profile = useMemo(() => ({ ...person, ...answers }), [answers, person]);
+  const { skinType, concerns } = profile;
+  const suggestedSteps = useMemo(
+    () => suggestBasicSteps({ skinType, concerns }),
+    [concerns, skinType],
+  );
+  const routine = { ...createRoutine(routineId, person, today), steps: suggestedSteps, ...edits };
+  const { steps } = routine;
+  const warnings = useWarnings(routine, profile);
+  const { save, isSaving, guardRef } = useSaveAndLeave(async () => {
+    const isSaved = await commit(
+      patchSkinProfile(person.id, answers),
+      putRecord(routineCollection, routine),
+    );
+    if (isSaved) showToast({ message: 'Routine saved' });
+    return isSaved;
+  });
+
+  const page = pages[pageIndex] ?? 'concerns';
+  const isLastPage = pageIndex === pages.length - 1;
+  const error = findPageError(page, profile, steps);
+
+  function openPage(index: number): void {
+    setPageIndex(index);
+    setIsErrorVisible(false);
+  }
+
+  function submitPage(): void {
+    if (error) setIsErrorVisible(true);
+    else if (isLastPage) void save();
+    else openPage(pageIndex + 1);
+  }
+
+  function editAnswers(fields: Partial<SkinProfile>): void {
+    setAnswers((current) => ({ ...current, ...fields }));
+  }
+
+  function editSteps(update: StepsUpdate): void {
+    setEdits((current) => ({ ...current, steps: update(current.steps ?? suggestedSteps) }));
+  }
+
+  const introduction = (
+    <View className="gap-1">
+      <ProgressBar
+        label={`Step ${pageIndex + 1} of ${pages.length}`}
+        progress={(pageIndex + 1) / pages.length}
+        isAnimated={false}
+      />
+      <Text variant="heading" role="heading" className="mt-3">
+        {pageTexts[page].title}
+      </Text>
+      <Text color="textMuted">{pageTexts[page].message}</Text>
+    </View>
+  );
+  const warningList = (
+    <WarningList warnings={warnings} person={profile} steps={steps} onChange={editSteps} />
+  );
+  const pageFields: Record<Exclude<Page, 'products'>, ReactNode> = {
+    concerns: (
+      <MultipleChoiceChips
+        label="Concerns"
+        options={buildOptions(concernLabels)}
+        values={concerns}
+        onChange={(value) => editAnswers({ concerns: value })}
+      />
+    ),
+    skinType: (
+      <SkinTypeOptions value={skinType} onChange={(value) => editAnswers({ skinType: value })} />
+    ),
+    safety: (
+      <>
+        <ContraindicationsField
+          value={profile.contraindications}
+          onChange={(contraindications) => editAnswers({ contraindications })}
+        />
+        <SensitivitiesField
+          value={profile.sensitivities}
+          onChange={(sensitivities) => editAnswers({ sensitivities })}
+        />
+      </>
+    ),
+    frequency: (
+      <>
+        <FrequencyList steps={steps} onChange={editSteps} />
+        {warningList}
+        <RoutineNotices routine={routine} />
+        <SectionHeader title="Reminders" />
+        <ReminderFields
+          value={routine.reminderTimes}
+          onChange={(reminderTimes) => setEdits({ ...edits, reminderTimes })}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <>
+      <Screen
+        key={page}
+        isScrollable={page !== 'products'}
+        header={
+          <ScreenHeader
+            title={routine.name}
+            onBack={pageIndex > 0 ? () => openPage(pageIndex - 1) : undefined}
+          />
+        }
+        footer={
+          <>
+            {isErrorVisible && error ? <Notice tone="danger" message={error} /> : null}
+            <Button
+              label={isLastPage ? 'Save routine' : 'Continue'}
+              isLoading={isSaving}
+              onPress={submitPage}
+            />
+          </>
+        }
+      >
+        {page === 'products' ? (
+          <StepEditor steps={steps} onChange={editSteps} header={introduction}>
+            {warningList}
+          </StepEditor>
+        ) : (
+          <>
+            {introduction}
+            {pageFields[page]}
+          </>
+        )}
+      </Screen>
+      <DiscardGuard ref={guardRef} isDirty={Object.keys({ ...answers, ...edits }).length > 0} />
+    </>
+  );
+}
+
+export function RoutineBuilderScreen({
+  route,
+}: StaticScreenProps<{ personId: string }>): ReactElement {
+  const person = usePerson(route.params.personId);
+  return person ? <RoutineBuilder person={person} /> : <MissingPersonScreen />;
+}

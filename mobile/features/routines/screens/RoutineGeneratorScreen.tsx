@@ -1,0 +1,139 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
+import { type ReactElement, useRef, useState } from 'react';
+
+import {
+  Button,
+  DiscardGuard,
+  type DiscardGuardHandle,
+  Disclaimer,
+  ListGroup,
+  Notice,
+  Screen,
+  ScreenHeader,
+  SwitchRow,
+  Text,
+} from '@/components/ui';
+import { useLatestAnalysis } from '@/features/analyzer';
+import {
+  formatPossessive,
+  MissingPersonScreen,
+  patchSkinProfile,
+  type Person,
+  pickSkinProfile,
+  SkinProfileFields,
+  usePerson,
+} from '@/features/people';
+import { PremiumGate, usePremiumAction } from '@/features/premium';
+import type { SkinProfile } from '@/features/profile';
+import { useCommit } from '@/hooks/useCommit';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { OFFLINE_MESSAGE } from '@/lib/api';
+import { pickChangedFields } from '@/lib/changedFields';
+import { formatTimestamp, getToday } from '@/lib/dates';
+import { useServices } from '@/services';
+
+import { type DraftRequest, requestDraft } from '../requestDraft';
+import { answeredProfileSchema } from '../rules/answers';
+import type { RoutineParams } from './RoutineScreen';
+
+function GeneratorForm({ person, routineId }: { person: Person; routineId: string }): ReactElement {
+  const navigation = useNavigation();
+  const { api } = useServices();
+  const commit = useCommit();
+  const isOnline = useIsOnline();
+  const analysis = useLatestAnalysis(person.id);
+  const guardRef = useRef<DiscardGuardHandle>(null);
+  const [edits, setEdits] = useState<Partial<SkinProfile>>({});
+  const [isAnalysisUsed, setIsAnalysisUsed] = useState(true);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const savedProfile = pickSkinProfile(person);
+  const profile = { ...savedProfile, ...edits };
+  const isDirty = !isEqual(savedProfile, profile);
+  const answers = answeredProfileSchema.safeParse(profile);
+
+  const request = useMutation({
+    mutationFn: (body: DraftRequest) => requestDraft(api, body, getToday()),
+  });
+  const generation = usePremiumAction(async () => {
+    if (!answers.success || (isDirty && !(await commit(patchSkinProfile(person.id, edits)))))
+      return;
+    const scores = analysis && {
+      congestion: analysis.congestion,
+      photodamage: analysis.photodamage,
+      aging: analysis.aging,
+    };
+    const draft = await request.mutateAsync({
+      ...answers.data,
+      analysis: isAnalysisUsed ? scores : undefined,
+    });
+    if (!navigation.isFocused()) return;
+    const params: RoutineParams = { routineId, personId: person.id, draft };
+    guardRef.current?.allowLeaving();
+    navigation.dispatch(StackActions.popTo('Routine', params));
+  });
+
+  function submitAnswers(): void {
+    setIsSubmitted(true);
+    if (answers.success) void generation.run();
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Clinical routine" />}
+      footer={
+        <>
+          {isSubmitted && answers.error && (
+            <Notice
+              tone="danger"
+              message={answers.error.issues.map(({ message }) => message).join(' ')}
+            />
+          )}
+          <Button
+            label={isOnline ? 'Confirm and generate' : OFFLINE_MESSAGE}
+            icon={isOnline ? 'sparkles-outline' : 'cloud-offline-outline'}
+            isDisabled={!isOnline}
+            isLoading={generation.isPending}
+            onPress={submitAnswers}
+          />
+        </>
+      }
+    >
+      <Text color="textMuted">
+        Confirm that {formatPossessive(person)} contraindications and sensitivities are right today.
+        The draft leaves out whatever they rule out.
+      </Text>
+      <SkinProfileFields
+        value={profile}
+        onChange={(value) => setEdits(pickChangedFields(savedProfile, value))}
+      />
+      {analysis && (
+        <ListGroup>
+          <SwitchRow
+            title="Use the latest analysis"
+            subtitle={`Scores from ${formatTimestamp(analysis.takenAt)}`}
+            icon="scan-outline"
+            isChecked={isAnalysisUsed}
+            onChange={setIsAnalysisUsed}
+          />
+        </ListGroup>
+      )}
+      <Disclaimer variant="nonMedical" />
+      <DiscardGuard ref={guardRef} isDirty={isDirty} />
+    </Screen>
+  );
+}
+
+export function RoutineGeneratorScreen({
+  route,
+}: StaticScreenProps<{ personId: string; routineId: string }>): ReactElement {
+  const person = usePerson(route.params.personId);
+  if (!person) return <MissingPersonScreen />;
+  return (
+    <PremiumGate>
+      <GeneratorForm person={person} routineId={route.params.routineId} />
+    </PremiumGate>
+  );
+}

@@ -1,0 +1,223 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
+import { type ReactElement, useState } from 'react';
+
+import {
+  ActionSheet,
+  BottomSheet,
+  Button,
+  DiscardGuard,
+  disclaimerTexts,
+  EmptyState,
+  IconButton,
+  Notice,
+  Screen,
+  ScreenHeader,
+  useToast,
+} from '@/components/ui';
+import { type Person, usePerson } from '@/features/people';
+import { useProfile } from '@/features/profile';
+import { useCommit } from '@/hooks/useCommit';
+import { useSaveAndLeave } from '@/hooks/useSaveAndLeave';
+import { useSharePdf } from '@/hooks/useSharePdf';
+import { createId } from '@/lib/ids';
+import { formatCount } from '@/lib/text';
+import { putRecord, type RecordChange, useRecord } from '@/store';
+
+import { ChecklistSheet } from '../components/Checklist';
+import { DraftDetails } from '../components/DraftDetails';
+import { GenerateCard } from '../components/GenerateCard';
+import { hasReminder, ReminderFields } from '../components/ReminderFields';
+import { RoutineNotices, RoutineSettings } from '../components/RoutineSettings';
+import { StepEditor } from '../components/StepEditor';
+import { WarningList } from '../components/WarningList';
+import { buildHomeCareDocument } from '../homeCareDocument';
+import { useRoutineHistory } from '../hooks/useRoutines';
+import { useWarnings } from '../hooks/useWarnings';
+import { createRoutine, deleteRoutine, getDefaultName, updateRoutine } from '../records';
+import type { StepsUpdate } from '../rules/steps';
+import { type Routine, routineCollection, type RoutineDraft, type TimeOfDay } from '../schema';
+
+export type RoutineParams = {
+  routineId: string;
+  /** Whom the routine is for, when it has not been saved yet. */
+  personId?: string;
+  /** The generator's result. */
+  draft?: RoutineDraft;
+  /** Set by a reminder, to open today's checklist. */
+  dueTime?: TimeOfDay;
+};
+
+interface RoutineEditorProps extends RoutineParams {
+  saved: Routine | undefined;
+  person: Person;
+}
+
+function RoutineEditor({
+  routineId,
+  draft,
+  dueTime,
+  saved,
+  person,
+}: RoutineEditorProps): ReactElement {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const commit = useCommit();
+  const history = useRoutineHistory();
+  const { today } = history;
+  const authorName = useProfile().name;
+  const [edits, setEdits] = useState<Partial<Routine>>(draft ?? {});
+  // The draft that opened the editor is in `edits`. A later one needs the user's decision.
+  const [handledDraft, setHandledDraft] = useState(draft);
+  const [isReminderSheetVisible, setIsReminderSheetVisible] = useState(false);
+
+  const original = saved ?? createRoutine(routineId, person, today);
+  const formValues = { ...original, ...edits };
+  const routine = { ...formValues, name: formValues.name.trim() || getDefaultName(person) };
+  const warnings = useWarnings(routine, person);
+  const printing = useSharePdf(() =>
+    buildHomeCareDocument({ routine, person, authorName, warnings, today }),
+  );
+  const { save, isSaving, guardRef } = useSaveAndLeave(
+    async ({ changes, message }: { changes: RecordChange[]; message: string }) => {
+      const isSaved = await commit(...changes);
+      if (isSaved) showToast({ message });
+      return isSaved;
+    },
+  );
+
+  function editFields(fields: Partial<Routine>): void {
+    setEdits((current) => ({ ...current, ...fields }));
+  }
+
+  function editSteps(update: StepsUpdate): void {
+    setEdits((current) => ({ ...current, steps: update(current.steps ?? original.steps) }));
+  }
+
+  function saveRoutine(): void {
+    const changes = saved
+      ? updateRoutine(saved, routine, history)
+      : [putRecord(routineCollection, routine)];
+    if (routine.steps.length > 0) void save({ changes, message: 'Routine saved' });
+    else showToast({ message: 'Add at least one step.', tone: 'info' });
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={routine.name}
+          trailing={
+            <IconButton
+              icon={hasReminder(routine.reminderTimes) ? 'notifications' : 'notifications-outline'}
+              label="Reminders"
+              onPress={() => setIsReminderSheetVisible(true)}
+            />
+          }
+        />
+      }
+      footer={<Button label="Save routine" isLoading={isSaving} onPress={saveRoutine} />}
+    >
+      <StepEditor
+        steps={routine.steps}
+        onChange={editSteps}
+        initialTime={dueTime}
+        header={
+          routine.generated && (
+            <Notice
+              icon="sparkles-outline"
+              title="Generated draft: review its steps and notes"
+              message={disclaimerTexts.nonMedical}
+            />
+          )
+        }
+      >
+        <WarningList
+          warnings={warnings}
+          person={person}
+          steps={routine.steps}
+          onChange={editSteps}
+        />
+        <RoutineNotices routine={routine} />
+        <DraftDetails routine={routine} onChange={editSteps} />
+        <GenerateCard personId={person.id} routineId={routineId} />
+        <RoutineSettings
+          routine={formValues}
+          defaultName={getDefaultName(person)}
+          onChange={editFields}
+          onPrint={printing.run}
+          onDelete={
+            saved &&
+            (() => save({ changes: deleteRoutine(saved, history), message: 'Routine deleted' }))
+          }
+        />
+      </StepEditor>
+      <BottomSheet
+        title="Reminders"
+        isVisible={isReminderSheetVisible}
+        onClose={() => setIsReminderSheetVisible(false)}
+        footer={<Button label="Done" onPress={() => setIsReminderSheetVisible(false)} />}
+      >
+        <ReminderFields
+          value={routine.reminderTimes}
+          onChange={(reminderTimes) => editFields({ reminderTimes })}
+        />
+      </BottomSheet>
+      {draft && (
+        <ActionSheet
+          title="Your draft is ready"
+          message={`It has ${formatCount(draft.steps.length, 'step')}. Where should they go?`}
+          isVisible={draft !== handledDraft}
+          onClose={() => setHandledDraft(draft)}
+          actions={[
+            {
+              label: 'Open as a new routine',
+              description: 'This one stays as it is',
+              icon: 'add',
+              onPress: () =>
+                navigation.navigate('Routine', {
+                  routineId: createId(),
+                  personId: person.id,
+                  draft,
+                }),
+            },
+            {
+              label: 'Replace the current steps',
+              description: `Removes the ${formatCount(routine.steps.length, 'step')} here`,
+              icon: 'swap-horizontal',
+              isDestructive: true,
+              onPress: () => editFields(draft),
+            },
+          ]}
+        />
+      )}
+      <ChecklistSheet
+        date={today}
+        isVisible={person.isMe && dueTime !== undefined}
+        onClose={() => navigation.dispatch(CommonActions.setParams({ dueTime: undefined }))}
+      />
+      <DiscardGuard ref={guardRef} isDirty={!isEqual(original, routine)} />
+    </Screen>
+  );
+}
+
+export function RoutineScreen({
+  route: { params },
+}: StaticScreenProps<RoutineParams>): ReactElement {
+  const navigation = useNavigation();
+  const saved = useRecord(routineCollection, params.routineId);
+  const person = usePerson(saved?.ownerId ?? params.personId);
+  if (person) return <RoutineEditor {...params} saved={saved} person={person} />;
+
+  return (
+    <Screen header={<ScreenHeader />}>
+      <EmptyState
+        illustration="routine"
+        title="This routine was deleted"
+        message="Its steps and reminders went with it."
+        action={{ label: 'Go back', onPress: navigation.goBack }}
+      />
+    </Screen>
+  );
+}
