@@ -1,3 +1,5 @@
+import { enableScreens } from 'react-native-screens';
+
 import { deviceConnectivity } from '@/services/connectivity';
 import { deviceHaptics } from '@/services/haptics';
 import { deviceImageEditor } from '@/services/imageEditor';
@@ -11,6 +13,9 @@ import { browserFileStorage } from './fileStorage';
 import { browserPhotoPicker, browserReminders, grantAllPermissions } from './permissions';
 import { browserSharing, browserPrinter } from './sharing';
 import { browserTextRecognizer } from './textRecognizer';
+
+// A phone detaches inactive screens by default. In a browser they would stay focusable.
+enableScreens();
 
 export const browserServices: NativeServices = {
   archivePicker: browserArchivePicker,

@@ -18,7 +18,7 @@ export function EntryRow({ entry }: { entry: CeuEntry }): ReactElement {
     return (
       <ListRow
         {...rowProps}
-        subtitle={`${entry.provider} · ${date}`}
+        subtitle={`${date} · ${entry.provider}`}
         icon={entry.certificatePhotoUri ? 'document-attach-outline' : 'document-text-outline'}
         tone="info"
         onPress={() => navigation.navigate('CeuEntry', { entryId: entry.id })}
@@ -29,7 +29,7 @@ export function EntryRow({ entry }: { entry: CeuEntry }): ReactElement {
   return (
     <ListRow
       {...rowProps}
-      subtitle={`${isStudy ? 'Not accredited for renewal' : `No. ${entry.accreditationNo}`} · ${date}`}
+      subtitle={`${date} · ${isStudy ? 'Not accredited' : `No. ${entry.accreditationNo}`}`}
       icon={isStudy ? 'book-outline' : 'ribbon-outline'}
       tone={isStudy ? 'neutral' : 'primary'}
       onPress={() => navigation.navigate('Certificate', { entryId: entry.id })}

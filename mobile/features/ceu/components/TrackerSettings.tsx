@@ -11,7 +11,7 @@ function describeRequirement({ requirement, isOwnRequirement }: CeuSummary): str
   if (!requirement) return 'Enter what your board asks for';
   return isOwnRequirement
     ? `${formatHours(requirement.hoursRequired)}, set by you`
-    : 'Change them if an exception applies';
+    : 'Adjust for an exception';
 }
 
 export function TrackerSettings({ summary }: { summary: CeuSummary }): ReactElement {

@@ -1,0 +1,1 @@
+export { calculatorsFeature } from './feature';
