@@ -28,6 +28,7 @@ export function DeleteEntryButton({ entry, onDeleted }: DeleteEntryButtonProps):
         title="Delete this entry?"
         message={`Its ${formatHours(entry.hours)}${photoPhrase} will be removed from your tracker.`}
         confirmLabel="Delete entry"
+        cancelLabel="Keep it"
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         onConfirm={deleteEntry}

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ProgressRing, Text } from '@/components/ui';
+import { countDaysBetween } from '@/lib/dates';
 
 import type { CeuSummary } from '../rules/summary';
-import { formatHours, getRingHours } from '../rules/wording';
+import { formatCountdown, formatHours, getRingHours } from '../rules/wording';
 
 const LARGE_RING_SIZE = 120;
 // The ring does not grow with the system font size.
@@ -15,16 +16,17 @@ interface HoursRingProps {
   size: number;
 }
 
-/** Without required hours or a goal there is nothing to fill, so the hours sit in a plain disc. */
+/** Fills toward the required hours or the goal. With neither, it counts down to the renewal. */
 export function HoursRing({ summary, size }: HoursRingProps): ReactElement {
+  const { daysUntilExpiry, period } = summary;
   const { hours, targetHours } = getRingHours(summary);
   const isLarge = size >= LARGE_RING_SIZE;
 
-  function renderFigures(caption: string): ReactElement {
+  function renderFigure(value: number, caption: string): ReactElement {
     return (
       <>
         <Text variant={isLarge ? 'title' : 'subheading'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {hours}
+          {value}
         </Text>
         <Text
           variant="caption"
@@ -38,24 +40,32 @@ export function HoursRing({ summary, size }: HoursRingProps): ReactElement {
     );
   }
 
-  if (targetHours === null) {
+  if (targetHours !== null) {
     return (
-      <View
-        accessible
-        className="items-center justify-center rounded-full bg-primary-tint"
-        style={{ width: size, height: size }}
+      <ProgressRing
+        size={size}
+        progress={hours / targetHours}
+        label={`${hours} of ${formatHours(targetHours)}`}
       >
-        {renderFigures(hours === 1 ? 'hour' : 'hours')}
-      </View>
+        {renderFigure(hours, isLarge ? `of ${formatHours(targetHours)}` : `of ${targetHours} h`)}
+      </ProgressRing>
+    );
+  }
+  if (period && daysUntilExpiry !== null && daysUntilExpiry >= 0) {
+    const elapsedFraction = 1 - daysUntilExpiry / countDaysBetween(period.start, period.end);
+    return (
+      <ProgressRing size={size} progress={elapsedFraction} label={formatCountdown(daysUntilExpiry)}>
+        {renderFigure(daysUntilExpiry, daysUntilExpiry === 1 ? 'day left' : 'days left')}
+      </ProgressRing>
     );
   }
   return (
-    <ProgressRing
-      size={size}
-      progress={hours / targetHours}
-      label={`${hours} of ${formatHours(targetHours)}`}
+    <View
+      accessible
+      className="items-center justify-center rounded-full bg-primary-tint"
+      style={{ width: size, height: size }}
     >
-      {renderFigures(isLarge ? `of ${formatHours(targetHours)}` : `of ${targetHours} h`)}
-    </ProgressRing>
+      {renderFigure(hours, hours === 1 ? 'hour' : 'hours')}
+    </View>
   );
 }

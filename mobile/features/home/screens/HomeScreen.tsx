@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { LogoMark } from '@/components/illustrations';
 import { Disclaimer, Screen, ScreenHeader } from '@/components/ui';
@@ -30,11 +29,9 @@ export function HomeScreen(): ReactElement {
           trailing={<LogoMark />}
         />
       }
+      footer={<Disclaimer />}
     >
       {path === 'professional' ? <ProfessionalHome /> : <PersonalHome />}
-      <View className="grow justify-end">
-        <Disclaimer />
-      </View>
     </Screen>
   );
 }
