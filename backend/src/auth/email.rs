@@ -51,3 +51,27 @@ impl From<InvalidEmail> for ApiError {
         )
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+    use proptest::test_runner::RngSeed;
+
+    use super::*;
+
+    proptest! {
+        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..Default::default() })]
+
+        #[test]
+        fn letter_case_and_surrounding_space_do_not_change_an_address(
+            address in r"[a-z0-9]{1,8}([.+_'-][a-z0-9]{1,8}){0,2}@([a-z]{1,8}\.){1,2}[a-z]{2,6}",
+            padding in "[ \t\n\u{a0}]{0,3}",
+        ) {
+            let typed_text = format!("{padding}{}{padding}", address.to_uppercase());
+
+            let email: Email = typed_text.parse()?;
+
+            prop_assert_eq!(email.as_str(), address);
+        }
+    }
+}

@@ -96,6 +96,11 @@ impl Batch {
         }
     }
 
+    /// True for every change except the deletion of a stored record.
+    pub fn needs_storage(&self, change: &Change) -> bool {
+        change.content.is_some() || !self.records.contains_key(&change.key)
+    }
+
     pub fn list_modified_records(&self) -> Vec<(&RecordKey, &Record)> {
         self.modified_keys
             .iter()

@@ -4,7 +4,7 @@ use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::batch::{Batch, Change};
-use super::models::{PullQuery, PullResponse, PushRequest, PushResponse};
+use super::models::{PullQuery, PullResponse, PushRequest, PushResponse, PushResult};
 use super::repository;
 use super::validation::validate_change;
 use crate::auth::{AuthenticatedAccount, accounts};
@@ -13,6 +13,8 @@ use crate::photos::{self, PhotoStorage};
 
 const DEFAULT_PAGE_SIZE: u32 = 500;
 const MAX_PAGE_SIZE: u32 = 2000;
+const ACCOUNT_QUOTA_BYTES: i64 = 500_000_000;
+const QUOTA_MESSAGE: &str = "Your backup is full. Delete some items to make room.";
 
 /// List the records that changed after a cursor
 #[utoipa::path(tag = "sync", security(("session" = [])), params(PullQuery), responses(
@@ -65,13 +67,16 @@ pub async fn push_changes(
         .flat_map(Change::list_referenced_keys);
 
     let mut transaction = accounts::lock_account(&pool, account.id).await?;
-    let mut batch = Batch::new(
-        repository::load_records(&mut transaction, account.id, keys).await?,
-        repository::load_last_version(&mut transaction, account.id).await?,
-    );
+    let counters = repository::load_counters(&mut transaction, account.id).await?;
+    let records = repository::load_records(&mut transaction, account.id, keys).await?;
+    let is_over_quota = counters.record_byte_count >= ACCOUNT_QUOTA_BYTES;
+    let mut batch = Batch::new(records, counters.record_version);
     let results = changes
         .into_iter()
         .map(|validated| match validated {
+            Ok(change) if is_over_quota && batch.needs_storage(&change) => {
+                PushResult::rejected(change.key, QUOTA_MESSAGE)
+            }
             Ok(change) => batch.apply_change(change),
             Err(rejection) => rejection,
         })

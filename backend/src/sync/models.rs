@@ -107,6 +107,19 @@ pub struct PushResult {
     pub message: Option<&'static str>,
 }
 
+impl PushResult {
+    pub fn rejected(key: RecordKey, message: &'static str) -> Self {
+        Self {
+            collection: key.collection,
+            id: key.id,
+            status: PushStatus::Rejected,
+            version: 0,
+            data: None,
+            message: Some(message),
+        }
+    }
+}
+
 #[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum PushStatus {

@@ -9,12 +9,18 @@ use super::models::{PulledChange, RecordData, RecordKey};
 /// Bounds the memory and transfer time of a page of large records.
 const MAX_PAGE_BYTES: i64 = 4 * 1024 * 1024;
 
-pub async fn load_last_version(
+pub struct AccountCounters {
+    pub record_version: i64,
+    pub record_byte_count: i64,
+}
+
+pub async fn load_counters(
     connection: &mut PgConnection,
     account_id: Uuid,
-) -> sqlx::Result<i64> {
-    sqlx::query_scalar!(
-        "SELECT record_version FROM accounts WHERE id = $1",
+) -> sqlx::Result<AccountCounters> {
+    sqlx::query_as!(
+        AccountCounters,
+        "SELECT record_version, record_byte_count FROM accounts WHERE id = $1",
         account_id
     )
     .fetch_one(connection)

@@ -3,7 +3,7 @@
 use uuid::Uuid;
 
 use super::batch::{Change, RecordContent};
-use super::models::{PushResult, PushStatus, PushedChange, RecordData, RecordKey};
+use super::models::{PushResult, PushedChange, RecordData, RecordKey};
 
 const MAX_COLLECTION_BYTES: usize = 64;
 const MAX_ID_BYTES: usize = 200;
@@ -29,14 +29,7 @@ pub fn validate_change(change: PushedChange) -> Result<Change, PushResult> {
             base_version: change.base_version,
             content,
         }),
-        Err(message) => Err(PushResult {
-            collection: key.collection,
-            id: key.id,
-            status: PushStatus::Rejected,
-            version: 0,
-            data: None,
-            message: Some(message),
-        }),
+        Err(message) => Err(PushResult::rejected(key, message)),
     }
 }
 

@@ -1,6 +1,7 @@
 mod convergence;
 mod deletions;
 mod paging;
+mod quota;
 mod writes;
 
 use serde_json::{Value, json};
