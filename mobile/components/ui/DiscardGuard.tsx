@@ -4,6 +4,13 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 
+const defaultPrompt = {
+  title: 'Discard your changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard changes',
+  cancelLabel: 'Keep editing',
+};
+
 export interface DiscardGuardHandle {
   /** Call after a successful save, before navigating away. */
   allowLeaving: () => void;
@@ -11,11 +18,16 @@ export interface DiscardGuardHandle {
 
 interface DiscardGuardProps {
   isDirty: boolean;
+  prompt?: typeof defaultPrompt;
   ref?: Ref<DiscardGuardHandle>;
 }
 
 /** While `isDirty`, asks before the back button, a swipe or any other action removes the screen. */
-export function DiscardGuard({ isDirty, ref }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({
+  isDirty,
+  prompt = defaultPrompt,
+  ref,
+}: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -38,11 +50,8 @@ export function DiscardGuard({ isDirty, ref }: DiscardGuardProps): ReactElement 
   return (
     <ConfirmationSheet
       isVisible={blockedAction !== null}
-      title="Discard your changes?"
-      message="What you entered here has not been saved."
+      {...prompt}
       icon="create-outline"
-      confirmLabel="Discard changes"
-      cancelLabel="Keep editing"
       onClose={() => setBlockedAction(null)}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
     />

@@ -13,7 +13,6 @@ export const rowClassName = 'min-h-14 flex-row items-center gap-3 py-3';
 export interface RowContentProps {
   title: string;
   titleColor?: ColorToken;
-  titleVariant?: 'rowTitle' | 'body';
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -29,7 +28,6 @@ export interface RowContentProps {
 export function RowContent({
   title,
   titleColor,
-  titleVariant = 'rowTitle',
   subtitle,
   icon,
   tone,
@@ -43,7 +41,7 @@ export function RowContent({
       {leading}
       {icon && <IconContainer icon={icon} tone={tone} />}
       <View className="flex-1">
-        <Text variant={titleVariant} color={titleColor}>
+        <Text variant="rowTitle" color={titleColor}>
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

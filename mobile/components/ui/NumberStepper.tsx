@@ -19,6 +19,22 @@ interface NumberStepperProps {
   unit?: string;
 }
 
+interface TextEdit {
+  text: string;
+  /** The value before typing began, which applies while `text` is invalid. */
+  initialValue: number;
+  hasError: boolean;
+}
+
+/** Also removes part of `unit`, which a backspace in "45 min" leaves. */
+function removeUnit(text: string, unit: string): string {
+  return text
+    .replace(/[a-z].*/i, (suffix) =>
+      unit.toLowerCase().startsWith(suffix.trim().toLowerCase()) ? '' : suffix,
+    )
+    .trim();
+}
+
 /** A labeled row whose value is stepped or typed. `onChange` only receives values in `min..max`. */
 export function NumberStepper({
   label,
@@ -30,27 +46,23 @@ export function NumberStepper({
   unit = '',
 }: NumberStepperProps): ReactElement {
   const { haptics } = useServices();
-  const [typedText, setTypedText] = useState<string | null>(null);
-
-  const typedValue = typedText ? parseDecimal(typedText) : value;
-  const isValid = typedValue !== null && typedValue >= min && typedValue <= max;
-
-  function commitValue(nextValue: number): void {
-    // Rounding removes the binary error of fractional steps.
-    onChange(clampValue(roundToDecimals(nextValue, 2), min, max));
-  }
+  const [edit, setEdit] = useState<TextEdit | null>(null);
 
   function stepValue(delta: number): void {
     haptics.signalSelection();
-    setTypedText(null);
-    commitValue(value + delta);
+    setEdit(null);
+    // Rounding removes the binary error of fractional steps.
+    onChange(clampValue(roundToDecimals(value + delta, 2), min, max));
   }
 
-  function handleChangeText(text: string): void {
-    const numberText = text.replace(unit, '').trim();
-    setTypedText(numberText);
-    const parsedValue = parseDecimal(numberText);
-    if (parsedValue !== null) commitValue(parsedValue);
+  function handleChangeText(typedText: string): void {
+    const text = removeUnit(typedText, unit);
+    const initialValue = edit?.initialValue ?? value;
+    const typedValue = parseDecimal(text);
+    const isValid = typedValue !== null && typedValue >= min && typedValue <= max;
+    setEdit({ text, initialValue, hasError: !isValid && text !== '' });
+    // Typing "64" passes through "6", which must not remain as the value.
+    onChange(isValid ? typedValue : initialValue);
   }
 
   return (
@@ -69,9 +81,9 @@ export function NumberStepper({
           aria-label={label}
           className="min-h-11 w-[76px] p-0 font-semibold text-[15px] text-text outline-none"
           style={{ textAlign: 'center' }}
-          value={typedText ?? `${value} ${unit}`.trim()}
+          value={edit?.text ?? `${value} ${unit}`.trim()}
           onChangeText={handleChangeText}
-          onBlur={() => setTypedText(null)}
+          onBlur={() => setEdit(null)}
           inputMode="decimal"
           returnKeyType="done"
           maxLength={12}
@@ -85,7 +97,7 @@ export function NumberStepper({
           onPress={() => stepValue(step)}
         />
       </View>
-      {!isValid && <FieldError message={`Enter a number from ${min} to ${max}.`} />}
+      {edit?.hasError && <FieldError message={`Enter a number from ${min} to ${max}.`} />}
     </View>
   );
 }

@@ -73,6 +73,7 @@ export function SelectField<Value extends string>({
   }
 
   // The system picker cannot be styled, so it lies transparent over the box and takes its taps.
+  // TalkBack would skip it at an opacity of 0.
   return (
     <Field {...fieldProps}>
       <View>
@@ -87,7 +88,10 @@ export function SelectField<Value extends string>({
             const selectedOption = options.find((option) => option.value === selectedValue);
             if (selectedOption) onChange(selectedOption.value);
           }}
-          style={[StyleSheet.absoluteFill, { opacity: 0, width: '100%', height: '100%' }]}
+          style={[
+            StyleSheet.absoluteFill,
+            { opacity: 0.01, color: 'transparent', width: '100%', height: '100%' },
+          ]}
         >
           {valueText === undefined && <Picker.Item label={placeholder} value="" enabled={false} />}
           {items}

@@ -54,9 +54,10 @@ describe('NumberStepper', () => {
     expect(onChange).toHaveBeenCalledWith(2.5);
   });
 
-  it('clamps a typed value and names the range', async () => {
+  it('keeps its value and names the range when a typed one is outside it', async () => {
+    await typeText('Water', '3');
     await typeText('Water', '30');
-    expect(onChange).toHaveBeenCalledWith(8);
+    expect(onChange).toHaveBeenLastCalledWith(0.2);
     expect(screen.getByText('Enter a number from 0 to 8.')).toBeOnTheScreen();
   });
 
