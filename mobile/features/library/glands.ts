@@ -59,9 +59,9 @@ export const glands: Record<Gland, GlandDetails> = {
     name: 'Pancreas',
     description: 'Makes insulin, which manages blood sugar and also acts as a growth signal.',
     x: 182,
-    y: 222,
+    y: 203,
     labelSide: 'right',
-    shape: 'M143 234c0-9 10-10 18-10s14-6 24-6c4 0 4 5 0 7-8 4-14 9-26 9-4 0-4 8-10 8-4 0-6-4-6-8z',
+    shape: 'M143 215c0-9 10-10 18-10s14-6 24-6c4 0 4 5 0 7-8 4-14 9-26 9-4 0-4 8-10 8-4 0-6-4-6-8z',
   },
   ovaries: {
     name: 'Ovaries',

@@ -8,7 +8,7 @@ const coverSizes = {
   small: 'h-14 w-14 rounded-field',
   medium: 'h-[84px] w-[84px] rounded-field',
   tile: 'h-28 w-full',
-  banner: 'aspect-[2/1] w-full rounded-card',
+  banner: 'aspect-video w-full rounded-card',
 };
 
 interface CoverProps {

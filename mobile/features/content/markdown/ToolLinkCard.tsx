@@ -5,7 +5,6 @@ import { type IconName, ListGroup, ListRow } from '@/components/ui';
 import { ME_ID, useProfile } from '@/features/profile';
 
 interface Tool {
-  name: string;
   icon: IconName;
   route: keyof ReactNavigation.RootParamList;
   params?: object;
@@ -13,43 +12,20 @@ interface Tool {
 }
 
 const tools: Partial<Record<string, Tool>> = {
-  'skin-analyzer': { name: 'Skin Analyzer', icon: 'sparkles-outline', route: 'SkinAnalyzer' },
-  'label-scanner': { name: 'Label Scanner', icon: 'scan-outline', route: 'LabelScanner' },
-  'ingredient-checker': {
-    name: 'Ingredient Checker',
-    icon: 'search-outline',
-    route: 'IngredientChecker',
-  },
-  'color-analyzer': {
-    name: 'Color Theory Analyzer',
-    icon: 'color-palette-outline',
-    route: 'ColorAnalyzer',
-  },
-  'skin-degradation': { name: 'Skin Degradation', icon: 'sunny-outline', route: 'SkinDegradation' },
-  'hydration-need': { name: 'Hydration Need', icon: 'water-outline', route: 'HydrationNeed' },
-  'cell-turnover': { name: 'Cell Turnover', icon: 'sync-outline', route: 'CellTurnover' },
-  routines: {
-    name: 'Routines',
-    icon: 'list-outline',
-    route: 'Routines',
-    params: { personId: ME_ID },
-  },
-  'lifestyle-log': { name: 'Lifestyle Log', icon: 'moon-outline', route: 'LifestyleLog' },
-  journal: {
-    name: 'Journal',
-    icon: 'images-outline',
-    route: 'Main',
-    params: { screen: 'Journal' },
-  },
-  'ceu-tracker': {
-    name: 'CEU Tracker',
-    icon: 'ribbon-outline',
-    route: 'CeuTracker',
-    isProfessionalOnly: true,
-  },
-  'pathology-guide': { name: 'Pathology guide', icon: 'library-outline', route: 'PathologyGuide' },
-  'hormone-map': { name: 'Skin and hormones', icon: 'pulse-outline', route: 'HormoneMap' },
-  resources: { name: 'Printable resources', icon: 'print-outline', route: 'Resources' },
+  'skin-analyzer': { icon: 'sparkles-outline', route: 'SkinAnalyzer' },
+  'label-scanner': { icon: 'scan-outline', route: 'LabelScanner' },
+  'ingredient-checker': { icon: 'search-outline', route: 'IngredientChecker' },
+  'color-analyzer': { icon: 'color-palette-outline', route: 'ColorAnalyzer' },
+  'skin-degradation': { icon: 'sunny-outline', route: 'SkinDegradation' },
+  'hydration-need': { icon: 'water-outline', route: 'HydrationNeed' },
+  'cell-turnover': { icon: 'sync-outline', route: 'CellTurnover' },
+  routines: { icon: 'list-outline', route: 'Routines', params: { personId: ME_ID } },
+  'lifestyle-log': { icon: 'moon-outline', route: 'LifestyleLog' },
+  journal: { icon: 'images-outline', route: 'Main', params: { screen: 'Journal' } },
+  'ceu-tracker': { icon: 'ribbon-outline', route: 'CeuTracker', isProfessionalOnly: true },
+  'pathology-guide': { icon: 'library-outline', route: 'PathologyGuide' },
+  'hormone-map': { icon: 'pulse-outline', route: 'HormoneMap' },
+  resources: { icon: 'print-outline', route: 'Resources' },
 };
 
 interface ToolLinkCardProps {
@@ -71,7 +47,7 @@ export function ToolLinkCard({ toolId, text }: ToolLinkCardProps): ReactElement 
         icon={tool.icon}
         tone="info"
         title={text}
-        subtitle={tool.name}
+        subtitle="Put it into practice"
         onPress={() => navigation.dispatch(action)}
       />
     </ListGroup>

@@ -4,12 +4,13 @@ import { type Html, html } from '@/lib/pdf';
 import { BLANK_PATTERN, type Block, type BlockOf, parseMarkdown, type Span } from './parseMarkdown';
 
 export const MARKDOWN_PRINT_STYLES = `
-  .fields { display: flex; align-items: flex-end; gap: 6px; margin: 13px 0 4px; }
+  .fields { display: flex; min-height: 18px; align-items: flex-end; gap: 6px; margin: 12px 0 8px; }
   .blank { flex: 1 0 64px; border-bottom: 1px solid ${palette.sage}; }
   .item { display: flex; align-items: baseline; gap: 8px; break-inside: avoid; }
   .item > div { flex: 1; }
   .item p { margin: 2px 0; }
   .checkbox { position: relative; top: 2px; width: 12px; height: 12px; border: 1px solid ${palette.green}; border-radius: 3px; }
+  p:has(+ table) { break-after: avoid; }
   table { margin: 8px 0; }
   th { background: ${palette.cream}; }
   th, td { min-width: 48px; border: 1px solid ${palette.sand}; overflow-wrap: normal; }

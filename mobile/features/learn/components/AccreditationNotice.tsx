@@ -41,7 +41,7 @@ export function AccreditationNotice({ course }: { course: Course }): ReactElemen
     <Notice
       icon="ribbon-outline"
       title={`Accredited in ${stateNames[state]} · No. ${accreditationNo}`}
-      message={`${outcome} Category: ${getCategoryLabel(category)}.`}
+      message={`${outcome}\nCategory: ${getCategoryLabel(category)}`}
     />
   );
 }

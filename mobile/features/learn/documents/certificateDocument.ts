@@ -7,7 +7,7 @@ const STYLES = `
   .certificate { overflow: hidden; border: 2px solid ${palette.forestDeep}; border-radius: 24px; text-align: center; break-inside: avoid; }
   .certificate header { margin: 0; padding: 28px 36px; border-radius: 0; }
   .certificate .overline { font-size: 11px; }
-  .award { padding: 84px 48px 64px; font-size: 15px; }
+  .award { padding: 120px 48px 96px; font-size: 15px; }
   .award h1 { margin: 8px 0 12px; font-size: 36px; }
   .recipient { min-height: 56px; margin: 4px 48px 8px; border-bottom: 1px solid ${palette.sage}; color: ${palette.green}; font-size: 32px; }
   .award .course-intro { margin-top: 48px; }

@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 import { ListGroupItem, ListRow, Text, tones } from '@/components/ui';
 
 import { getItemKey, type LibraryItem } from '../libraryItems';
-import { findExcerpt } from '../search/findExcerpt';
+import { Excerpt } from './Excerpt';
 
 const kindStyles = {
   lesson: { icon: 'book-outline', tone: 'primary' },
@@ -57,9 +57,7 @@ export function LibraryItemList({
             >
               {item.section}
             </Text>
-            <Text variant="secondary" numberOfLines={3}>
-              {findExcerpt(item.body, terms)}
-            </Text>
+            <Excerpt body={item.body} terms={terms} />
           </ListRow>
         </ListGroupItem>
       )}

@@ -11,11 +11,14 @@ function splitSentences(markdown: string): string[] {
     .map((sentence) => sentence.trim());
 }
 
-/** Returns the first sentence of `markdown` among those that have the most `terms`, as plain text. */
+export function countMatchedTerms(text: string, terms: readonly string[]): number {
+  const normalizedText = normalizeSearchText(text);
+  return terms.filter((term) => countMatches(normalizedText, term, 1) > 0).length;
+}
+
+/** Returns, as plain text, the first sentence of `markdown` that has the most `terms`. */
 export function findExcerpt(markdown: string, terms: readonly string[]): string {
   const sentences = splitSentences(markdown);
-  const matchCounts = sentences
-    .map(normalizeSearchText)
-    .map((sentence) => terms.filter((term) => countMatches(sentence, term, 1) > 0).length);
+  const matchCounts = sentences.map((sentence) => countMatchedTerms(sentence, terms));
   return sentences[matchCounts.indexOf(Math.max(...matchCounts))] ?? '';
 }
