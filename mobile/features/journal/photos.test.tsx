@@ -55,11 +55,10 @@ describe('adding a photo', () => {
     expect(await screen.findByText(/^That photo couldn’t be added/)).toBeOnTheScreen();
   });
 
-  it('deletes the picker’s copy, with its metadata, when the screen closes', async () => {
+  it('deletes the picker’s copy, which still has its metadata', async () => {
     const { fileStorage } = await renderClientJournal();
     await takePhoto();
     await screen.findByText(/^Photo added/);
-    await screen.unmount();
     expect(fileStorage.temporaryFiles.size).toBe(0);
   });
 });

@@ -4,7 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon } from '@/components/ui';
+import { Icon, InverseSurface } from '@/components/ui';
+import { palette } from '@/constants/theme';
 import { StoredPhoto } from '@/features/photos';
 import { useToday } from '@/hooks/clock';
 
@@ -73,10 +74,12 @@ export function DividerComparison({ pair }: { pair: PhotoPair }): ReactElement {
             </View>
           </Animated.View>
           <Animated.View style={[styles.column, dividerStyle]}>
-            <View className="-ml-[22px] w-11 flex-1 items-center justify-center">
-              <View className="absolute inset-y-0 w-0.5 bg-surface" />
-              <View className="h-11 w-11 items-center justify-center rounded-full border border-border bg-surface">
-                <Icon name="code-outline" color="primaryText" />
+            <View className="-ml-[22px] w-11 flex-1 items-center justify-end pb-6">
+              <View className="absolute inset-y-0 w-0.5" style={styles.white} />
+              <View className="rounded-full p-0.5" style={styles.white}>
+                <InverseSurface className="h-10 w-10 items-center justify-center rounded-full">
+                  <Icon name="code-outline" color="text" />
+                </InverseSurface>
               </View>
             </View>
           </Animated.View>
@@ -90,4 +93,5 @@ const styles = StyleSheet.create({
   frame: { aspectRatio: 0.85 },
   column: { position: 'absolute', top: 0, bottom: 0, left: 0 },
   clip: { overflow: 'hidden' },
+  white: { backgroundColor: palette.white },
 });

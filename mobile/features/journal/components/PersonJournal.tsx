@@ -15,6 +15,7 @@ import { PersonAnalyses } from '@/features/analyzer';
 import { PersonColorResults } from '@/features/color';
 import type { Person } from '@/features/people';
 import type { Photo } from '@/features/photos';
+import { PersonRoutines } from '@/features/routines';
 import { formatCalendarDate } from '@/lib/dates';
 import { buildOptions } from '@/lib/options';
 
@@ -108,6 +109,7 @@ export function PersonJournal({ person, isTab = false }: PersonJournalProps): Re
             {segment === 'notes' && (
               <NotesOverview person={person} hasVisitNotes={notes.length > 0} />
             )}
+            {segment === 'routines' && <PersonRoutines personId={personId} />}
             {segment === 'analyses' && (
               <>
                 <PersonAnalyses personId={personId} />

@@ -54,7 +54,7 @@ export function ZoomablePhoto({ photo, onSwipe }: ZoomablePhotoProps): ReactElem
   });
 
   return (
-    <View className="flex-1 overflow-hidden bg-surface-elevated">
+    <View className="flex-1 overflow-hidden">
       <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
         <Animated.View
           style={{ flex: 1 }}

@@ -26,6 +26,8 @@ export function useAddPhoto(person: Person): AddPhotoControls {
 
   async function storePhoto(pickedPhoto: PickedPhoto): Promise<void> {
     const photo = await importJournalPhoto(services, pickedPhoto, person.id);
+    // The picker deletes its copy when the screen closes, which the Journal tab never does.
+    await services.fileStorage.deleteTemporaryFile(pickedPhoto.uri);
     // Another phone can withdraw consent or delete the client while the camera is open.
     const hasConsent =
       person.isMe ||

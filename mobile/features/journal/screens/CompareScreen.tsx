@@ -100,8 +100,10 @@ export function CompareScreen({ route }: CompareScreenProps): ReactElement {
               photo={photo}
               title={formatTimestamp(photo.takenAt)}
               trailing={
-                photo === pair[editedSide] && (
-                  <Icon name="checkmark-circle" size={26} color="primary" />
+                photo === pair[editedSide] ? (
+                  <Icon name="checkmark-circle" size={30} color="primary" />
+                ) : (
+                  <Icon name="ellipse-outline" size={30} color="textSubtle" />
                 )
               }
               onPress={() => selectPhoto(photo)}

@@ -27,13 +27,15 @@ export function StoredPhoto({
 }: StoredPhotoProps): ReactElement {
   const { colors } = useTheme();
   const { status, uri } = usePhotoUri(photo, size);
+  const background =
+    status === 'ready' && contentFit === 'contain' ? 'bg-transparent' : 'bg-surface-elevated';
 
   return (
     <View
       accessible
       role="img"
       aria-label={status === 'unavailable' ? `${label}, not downloaded yet` : label}
-      className={`items-center justify-center overflow-hidden bg-surface-elevated ${className}`}
+      className={`items-center justify-center overflow-hidden ${background} ${className}`}
       style={style}
     >
       {status === 'ready' && (

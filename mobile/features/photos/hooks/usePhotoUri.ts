@@ -18,6 +18,16 @@ export type PhotoUriState =
 
 const LOADING: PhotoUriState = { status: 'loading' };
 
+/** By path. A screen can show one photo at both sizes, which share a download. */
+const activeDownloads = new Map<string, Promise<void>>();
+
+function downloadOnce(downloadPhoto: (path: string) => Promise<void>, path: string): Promise<void> {
+  const download =
+    activeDownloads.get(path) ?? downloadPhoto(path).finally(() => activeDownloads.delete(path));
+  activeDownloads.set(path, download);
+  return download;
+}
+
 async function loadPhotoUri(
   { fileStorage, imageEditor }: Services,
   downloadPhoto: (path: string) => Promise<void>,
@@ -28,7 +38,7 @@ async function loadPhotoUri(
   const storedUri = await fileStorage.getUri(requestedPath);
   if (storedUri) return storedUri;
 
-  if (!(await fileStorage.getUri(path))) await downloadPhoto(path);
+  if (!(await fileStorage.getUri(path))) await downloadOnce(downloadPhoto, path);
   const fullUri = await fileStorage.getUri(path);
   if (size === 'full' || !fullUri) return fullUri;
 
