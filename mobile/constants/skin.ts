@@ -1,12 +1,18 @@
-export const skinTypeLabels = {
+import type { ApiSchemas } from '@/lib/api';
+
+export type SkinType = ApiSchemas['SkinType'];
+export type Concern = ApiSchemas['Concern'];
+export type Contraindication = ApiSchemas['Contraindication'];
+
+export const skinTypeLabels: Readonly<Record<SkinType, string>> = {
   dry: 'Dry',
   oily: 'Oily',
   combination: 'Combination',
   normal: 'Normal',
   sensitive: 'Sensitive',
-} as const;
+};
 
-export const concernLabels = {
+export const concernLabels: Readonly<Record<Concern, string>> = {
   breakouts: 'Breakouts',
   congestion: 'Congestion',
   redness: 'Redness',
@@ -19,16 +25,12 @@ export const concernLabels = {
   fine_lines: 'Fine lines',
   loss_of_firmness: 'Loss of firmness',
   sensitivity: 'Sensitivity',
-} as const;
+};
 
-export const contraindicationLabels = {
+export const contraindicationLabels: Readonly<Record<Contraindication, string>> = {
   pregnant_or_nursing: 'Pregnant or nursing',
   recent_isotretinoin: 'Recent isotretinoin',
   prescription_retinoid: 'Prescription retinoid',
   recent_procedure: 'Recent peel, laser or wax',
   aspirin_allergy: 'Aspirin allergy',
-} as const;
-
-export type SkinType = keyof typeof skinTypeLabels;
-export type Concern = keyof typeof concernLabels;
-export type Contraindication = keyof typeof contraindicationLabels;
+};

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { ActionSheet, Chip, FormTextField } from '@/components/ui';
+import { Chip, FormTextField, ListGroup, ListRow, Notice } from '@/components/ui';
 import { type LabelScan, useLabelScans } from '@/features/labels';
 import { searchIngredients, splitSensitivities } from '@/lib/ingredients';
 import { formatCount } from '@/lib/text';
@@ -21,6 +21,31 @@ function listSuggestions(text: string): string[] {
     .map(({ inci }) => inci);
 }
 
+function ScanList({ onSelect }: { onSelect: (scan: LabelScan) => void }): ReactElement {
+  const scans = useLabelScans();
+  if (scans.length === 0) {
+    return (
+      <Notice
+        tone="neutral"
+        message="No saved scans yet. Save one from the Label Scanner in Tools."
+      />
+    );
+  }
+  return (
+    <ListGroup>
+      {scans.map((scan) => (
+        <ListRow
+          key={scan.id}
+          title={scan.productName}
+          subtitle={formatCount(scan.ingredients.length, 'ingredient')}
+          icon="document-text-outline"
+          onPress={() => onSelect(scan)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
 export function ActivesField({ form }: { form: UseFormReturn<StepFormValues> }): ReactElement {
   const { control, getValues, setValue } = form;
   const [actives, typedActives, labelIngredients] = useWatch({
@@ -28,8 +53,7 @@ export function ActivesField({ form }: { form: UseFormReturn<StepFormValues> }):
     name: ['actives', 'typedActives', 'labelIngredients'],
   });
   const suggestions = useMemo(() => listSuggestions(typedActives), [typedActives]);
-  const scans = useLabelScans();
-  const [isScanSheetVisible, setIsScanSheetVisible] = useState(false);
+  const [isScanListVisible, setIsScanListVisible] = useState(false);
 
   function addNames(text: string): void {
     setValue('actives', addActives(actives, text), setOptions);
@@ -39,6 +63,7 @@ export function ActivesField({ form }: { form: UseFormReturn<StepFormValues> }):
   function copyScan({ productName, ingredients }: LabelScan): void {
     const names = ingredients.map(({ inci, text }) => inci ?? text);
     const ownActives = actives.filter((name) => !labelIngredients.includes(name));
+    setIsScanListVisible(false);
     setValue('labelIngredients', names, setOptions);
     setValue('actives', [...new Set([...ownActives, ...pickLabelActives(names)])], setOptions);
     if (getValues('product').trim() === '')
@@ -96,25 +121,10 @@ export function ActivesField({ form }: { form: UseFormReturn<StepFormValues> }):
         <Chip
           label="Use a label scan"
           icon="scan-outline"
-          onPress={() => setIsScanSheetVisible(true)}
+          onPress={() => setIsScanListVisible(!isScanListVisible)}
         />
       </View>
-      <ActionSheet
-        title="Use a label scan"
-        message={
-          scans.length > 0
-            ? 'Its actives are filled in, and its whole list is checked.'
-            : 'No saved scans yet. Save one in Tools, under Label Scanner, and it will be listed here.'
-        }
-        isVisible={isScanSheetVisible}
-        onClose={() => setIsScanSheetVisible(false)}
-        actions={scans.map((scan) => ({
-          label: scan.productName,
-          description: formatCount(scan.ingredients.length, 'ingredient'),
-          icon: 'document-text-outline',
-          onPress: () => copyScan(scan),
-        }))}
-      />
+      {isScanListVisible && <ScanList onSelect={copyScan} />}
     </View>
   );
 }

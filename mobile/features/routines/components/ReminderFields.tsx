@@ -1,7 +1,16 @@
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { ListGroup, Notice, SwitchRow, Text, TimeField } from '@/components/ui';
+import {
+  BottomSheet,
+  Button,
+  IconButton,
+  ListGroup,
+  Notice,
+  SwitchRow,
+  Text,
+  TimeField,
+} from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useReminderPermission } from '@/hooks/useReminderPermission';
 import { useServices } from '@/services';
@@ -13,7 +22,7 @@ type ReminderTimes = Routine['reminderTimes'];
 
 const defaultTimes = { am: '07:30', pm: '21:00' };
 
-export function hasReminder({ am, pm }: ReminderTimes): boolean {
+function hasReminder({ am, pm }: ReminderTimes): boolean {
   return am !== null || pm !== null;
 }
 
@@ -71,6 +80,30 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
       ) : (
         <Text variant="caption">Reminders come only on days with a step due.</Text>
       )}
+    </>
+  );
+}
+
+/** A header button that opens `ReminderFields` in a sheet. */
+export function ReminderButton(fieldProps: ReminderFieldsProps): ReactElement {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = (): void => setIsSheetVisible(false);
+
+  return (
+    <>
+      <IconButton
+        icon={hasReminder(fieldProps.value) ? 'notifications' : 'notifications-outline'}
+        label="Reminders"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        title="Reminders"
+        isVisible={isSheetVisible}
+        onClose={closeSheet}
+        footer={<Button label="Return to routine" onPress={closeSheet} />}
+      >
+        <ReminderFields {...fieldProps} />
+      </BottomSheet>
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Notice, useToast } from '@/components/ui';
+import { Notice, Text, useToast } from '@/components/ui';
 import { formatPossessive, type Person } from '@/features/people';
 import { resolveSensitivity } from '@/lib/ingredients';
-import { formatList } from '@/lib/text';
+import { formatCount, formatList } from '@/lib/text';
 
 import type { RoutineWarning } from '../rules/checks';
 import type { Fix } from '../rules/fixes';
@@ -82,5 +82,17 @@ export function WarningList({ warnings, person, steps, onChange }: WarningListPr
       ))}
       <CoverageNotices person={person} />
     </>
+  );
+}
+
+/** For the pinned footer, because a long routine pushes `WarningList` off the screen. */
+export function WarningSummary({
+  warnings,
+}: Pick<WarningListProps, 'warnings'>): ReactElement | null {
+  if (warnings.length === 0) return null;
+  return (
+    <Text variant="label" color="warning" aria-live="polite" className="text-center">
+      {formatCount(warnings.length, 'warning')} under the steps
+    </Text>
   );
 }

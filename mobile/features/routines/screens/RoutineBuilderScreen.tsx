@@ -35,7 +35,7 @@ import { FrequencyList, SkinTypeOptions } from '../components/BuilderFields';
 import { ReminderFields } from '../components/ReminderFields';
 import { RoutineNotices } from '../components/RoutineSettings';
 import { StepEditor } from '../components/StepEditor';
-import { WarningList } from '../components/WarningList';
+import { WarningList, WarningSummary } from '../components/WarningList';
 import { useWarnings } from '../hooks/useWarnings';
 import { createRoutine } from '../records';
 import { answeredProfileSchema } from '../rules/answers';
@@ -197,6 +197,7 @@ function RoutineBuilder({ person }: { person: Person }): ReactElement {
         }
         footer={
           <>
+            {isLastPage && <WarningSummary warnings={warnings} />}
             {isErrorVisible && error ? <Notice tone="danger" message={error} /> : null}
             <Button
               label={isLastPage ? 'Save routine' : 'Continue'}

@@ -8,21 +8,26 @@ import {
   DiscardGuard,
   type DiscardGuardHandle,
   Disclaimer,
+  Field,
   ListGroup,
+  MultipleChoiceChips,
   Notice,
   Screen,
   ScreenHeader,
+  SingleChoiceChips,
   SwitchRow,
   Text,
 } from '@/components/ui';
+import { concernLabels, skinTypeLabels } from '@/constants/skin';
 import { useLatestAnalysis } from '@/features/analyzer';
 import {
+  ContraindicationsField,
   formatPossessive,
   MissingPersonScreen,
   patchSkinProfile,
   type Person,
   pickSkinProfile,
-  SkinProfileFields,
+  SensitivitiesField,
   usePerson,
 } from '@/features/people';
 import { PremiumGate, usePremiumAction } from '@/features/premium';
@@ -30,8 +35,8 @@ import type { SkinProfile } from '@/features/profile';
 import { useCommit } from '@/hooks/useCommit';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { OFFLINE_MESSAGE } from '@/lib/api';
-import { pickChangedFields } from '@/lib/changedFields';
 import { formatTimestamp, getToday } from '@/lib/dates';
+import { buildOptions } from '@/lib/options';
 import { useServices } from '@/services';
 
 import { type DraftRequest, requestDraft } from '../requestDraft';
@@ -102,13 +107,33 @@ function GeneratorForm({ person, routineId }: { person: Person; routineId: strin
       }
     >
       <Text color="textMuted">
-        Confirm that {formatPossessive(person)} contraindications and sensitivities are right today.
-        The draft leaves out whatever they rule out.
+        Are {formatPossessive(person)} answers right today? The draft leaves out whatever they rule
+        out.
       </Text>
-      <SkinProfileFields
-        value={profile}
-        onChange={(value) => setEdits(pickChangedFields(savedProfile, value))}
+      <SensitivitiesField
+        value={profile.sensitivities}
+        onChange={(sensitivities) => setEdits({ ...edits, sensitivities })}
       />
+      <ContraindicationsField
+        value={profile.contraindications}
+        onChange={(contraindications) => setEdits({ ...edits, contraindications })}
+      />
+      <Field label="Skin type">
+        <SingleChoiceChips
+          label="Skin type"
+          options={buildOptions(skinTypeLabels)}
+          value={profile.skinType}
+          onChange={(skinType) => setEdits({ ...edits, skinType })}
+        />
+      </Field>
+      <Field label="Concerns">
+        <MultipleChoiceChips
+          label="Concerns"
+          options={buildOptions(concernLabels)}
+          values={profile.concerns}
+          onChange={(concerns) => setEdits({ ...edits, concerns })}
+        />
+      </Field>
       {analysis && (
         <ListGroup>
           <SwitchRow

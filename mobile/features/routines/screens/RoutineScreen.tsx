@@ -3,13 +3,10 @@ import isEqual from 'fast-deep-equal';
 import { type ReactElement, useState } from 'react';
 
 import {
-  ActionSheet,
-  BottomSheet,
   Button,
   DiscardGuard,
   disclaimerTexts,
   EmptyState,
-  IconButton,
   Notice,
   Screen,
   ScreenHeader,
@@ -20,17 +17,16 @@ import { useProfile } from '@/features/profile';
 import { useCommit } from '@/hooks/useCommit';
 import { useSaveAndLeave } from '@/hooks/useSaveAndLeave';
 import { useSharePdf } from '@/hooks/useSharePdf';
-import { createId } from '@/lib/ids';
-import { formatCount } from '@/lib/text';
 import { putRecord, type RecordChange, useRecord } from '@/store';
 
 import { ChecklistSheet } from '../components/Checklist';
+import { DraftChoiceSheet } from '../components/DraftChoiceSheet';
 import { DraftDetails } from '../components/DraftDetails';
 import { GenerateCard } from '../components/GenerateCard';
-import { hasReminder, ReminderFields } from '../components/ReminderFields';
+import { ReminderButton } from '../components/ReminderFields';
 import { RoutineNotices, RoutineSettings } from '../components/RoutineSettings';
 import { StepEditor } from '../components/StepEditor';
-import { WarningList } from '../components/WarningList';
+import { WarningList, WarningSummary } from '../components/WarningList';
 import { buildHomeCareDocument } from '../homeCareDocument';
 import { useRoutineHistory } from '../hooks/useRoutines';
 import { useWarnings } from '../hooks/useWarnings';
@@ -67,9 +63,6 @@ function RoutineEditor({
   const { today } = history;
   const authorName = useProfile().name;
   const [edits, setEdits] = useState<Partial<Routine>>(draft ?? {});
-  // The draft that opened the editor is in `edits`. A later one needs the user's decision.
-  const [handledDraft, setHandledDraft] = useState(draft);
-  const [isReminderSheetVisible, setIsReminderSheetVisible] = useState(false);
 
   const original = saved ?? createRoutine(routineId, person, today);
   const formValues = { ...original, ...edits };
@@ -109,15 +102,19 @@ function RoutineEditor({
         <ScreenHeader
           title={routine.name}
           trailing={
-            <IconButton
-              icon={hasReminder(routine.reminderTimes) ? 'notifications' : 'notifications-outline'}
-              label="Reminders"
-              onPress={() => setIsReminderSheetVisible(true)}
+            <ReminderButton
+              value={routine.reminderTimes}
+              onChange={(reminderTimes) => editFields({ reminderTimes })}
             />
           }
         />
       }
-      footer={<Button label="Save routine" isLoading={isSaving} onPress={saveRoutine} />}
+      footer={
+        <>
+          <WarningSummary warnings={warnings} />
+          <Button label="Save routine" isLoading={isSaving} onPress={saveRoutine} />
+        </>
+      }
     >
       <StepEditor
         steps={routine.steps}
@@ -153,45 +150,7 @@ function RoutineEditor({
           }
         />
       </StepEditor>
-      <BottomSheet
-        title="Reminders"
-        isVisible={isReminderSheetVisible}
-        onClose={() => setIsReminderSheetVisible(false)}
-        footer={<Button label="Done" onPress={() => setIsReminderSheetVisible(false)} />}
-      >
-        <ReminderFields
-          value={routine.reminderTimes}
-          onChange={(reminderTimes) => editFields({ reminderTimes })}
-        />
-      </BottomSheet>
-      {draft && (
-        <ActionSheet
-          title="Your draft is ready"
-          message={`It has ${formatCount(draft.steps.length, 'step')}. Where should they go?`}
-          isVisible={draft !== handledDraft}
-          onClose={() => setHandledDraft(draft)}
-          actions={[
-            {
-              label: 'Open as a new routine',
-              description: 'This one stays as it is',
-              icon: 'add',
-              onPress: () =>
-                navigation.navigate('Routine', {
-                  routineId: createId(),
-                  personId: person.id,
-                  draft,
-                }),
-            },
-            {
-              label: 'Replace the current steps',
-              description: `Removes the ${formatCount(routine.steps.length, 'step')} here`,
-              icon: 'swap-horizontal',
-              isDestructive: true,
-              onPress: () => editFields(draft),
-            },
-          ]}
-        />
-      )}
+      <DraftChoiceSheet draft={draft} routine={routine} onReplace={editFields} />
       <ChecklistSheet
         date={today}
         isVisible={person.isMe && dueTime !== undefined}
