@@ -1,5 +1,6 @@
 export { ContraindicationsField } from './components/ContraindicationsField';
 export { MissingPersonScreen } from './components/MissingPersonScreen';
+export { MissingRecordScreen } from './components/MissingRecordScreen';
 export { PersonPicker } from './components/PersonPicker';
 export { PersonSheet } from './components/PersonSheet';
 export { PhotoConsentSheet } from './components/PhotoConsentSheet';
