@@ -15,7 +15,6 @@ const config: Config = {
     path.join(__dirname, 'App.tsx'),
     path.join(__dirname, '{components,features,navigation}/**/*.{ts,tsx}'),
   ],
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's type declarations are empty.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   corePlugins: { preflight: false },

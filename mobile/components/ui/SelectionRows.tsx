@@ -69,7 +69,8 @@ export function SwitchRow({ isChecked, onChange, ...content }: ToggleRowProps): 
           aria-label={content.title}
           value={isChecked}
           onValueChange={onChange}
-          trackColor={{ true: colors.primary, false: colors.textSubtle }}
+          trackColor={{ true: colors.primary, false: colors.switchTrack }}
+          ios_backgroundColor={colors.switchTrack}
           thumbColor={palette.white}
         />
       }
