@@ -12,11 +12,12 @@ function getAssetPath(fileName: string): string {
   return path.join(__dirname, 'assets', fileName);
 }
 
-/** Reads a setting that only the production build requires. */
+/** Reads a setting that only builds of the production entry point require. */
 function readReleaseSetting(name: string): string | undefined {
   const value = process.env[name];
-  if (!value && process.env.EAS_BUILD_PROFILE === 'production') {
-    throw new Error(`${name} is required when EAS_BUILD_PROFILE=production`);
+  const profile = process.env.EAS_BUILD_PROFILE;
+  if (!value && (profile === 'production' || profile === 'preview')) {
+    throw new Error(`${name} is required when EAS_BUILD_PROFILE=${profile}`);
   }
   return value;
 }

@@ -41,6 +41,8 @@ test('an empty Personal profile reaches a routine, a streak and an insight', asy
 
   await buildFirstRoutine(phone);
   await checkOffAllSteps(phone);
+  await phone.pressButton(/(Morning|Evening): 0 of/);
+  await checkOffAllSteps(phone);
   await expect(phone.getText('1-day streak')).toBeVisible();
 
   await logOneWeek(phone);

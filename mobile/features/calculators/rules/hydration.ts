@@ -32,7 +32,7 @@ export function calculateHydrationNeed({
   lifeStage,
 }: HydrationInputs): HydrationNeed {
   const parts = {
-    weight: 0.028 * weightKg,
+    weight: roundToDecimals(0.028 * weightKg, 2),
     exercise: 0.5 * (exerciseMinutes / 60),
     heat: isHot ? 0.5 : 0,
     lifeStage: LIFE_STAGE_LITERS[lifeStage],
