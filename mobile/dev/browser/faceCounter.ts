@@ -1,6 +1,9 @@
-import { FaceMesh } from '@mediapipe/face_mesh';
+import '@mediapipe/face_mesh';
 
 import type { FaceCounter } from '@/services';
+
+// The package exports to `this`, which under Metro is the global object.
+declare const FaceMesh: typeof import('@mediapipe/face_mesh').FaceMesh;
 
 const MAX_FACE_COUNT = 4;
 

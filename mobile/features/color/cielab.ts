@@ -1,3 +1,4 @@
+import { roundToDecimals } from '@/lib/numbers';
 import { encodeGamma, mapVector, type Matrix3, multiplyMatrix, type Vector3 } from '@/lib/rgb';
 
 /** A CIELAB color under D65. `a` runs from green to red and `b` from blue to yellow. */
@@ -65,14 +66,19 @@ export function calculateChroma({ a, b }: LabColor): number {
   return Math.hypot(a, b);
 }
 
+/** Rounded to the one decimal that is shown, so that an angle always agrees with its class. */
+function calculateAngle(y: number, x: number): number {
+  return roundToDecimals(Math.atan2(y, x) * DEGREES_PER_RADIAN, 1);
+}
+
 /** In degrees from −180 to 180. Red is near 0 and yellow near 90. */
 export function calculateHueAngle({ a, b }: LabColor): number {
-  return Math.atan2(b, a) * DEGREES_PER_RADIAN;
+  return calculateAngle(b, a);
 }
 
 /** The Individual Typology Angle in degrees, which is higher for lighter skin. */
 export function calculateTypologyAngle({ lightness, b }: LabColor): number {
-  return Math.atan2(lightness - 50, b) * DEGREES_PER_RADIAN;
+  return calculateAngle(lightness - 50, b);
 }
 
 /** Multiplies each linear RGB channel by its gain, as a change of light would. */

@@ -48,7 +48,7 @@ export const termsOfUse: LegalDocument = {
 export const privacyPolicy: LegalDocument = {
   title: 'Privacy Policy',
   summary:
-    'Your journal stays on this phone unless you back it up. Lamella shows no ads and sells no data.',
+    'Without an account, your journal stays on this phone. Lamella shows no ads and sells no data.',
   sections: [
     {
       heading: 'On your phone',
@@ -60,7 +60,7 @@ export const privacyPolicy: LegalDocument = {
       heading: 'With an account',
       paragraphs: [
         'We store your email address and use it to send sign-in codes. With backup on, your records and photos are also stored on Lamella’s server, for your account only. They are not end-to-end encrypted.',
-        'Before anything you made as a guest uploads, Lamella lists it and asks. You can turn backup off in Profile.',
+        'Before anything you made as a guest uploads, Lamella lists it and asks. Otherwise, backup starts when you sign in. You can turn it off in Profile.',
       ],
     },
     {
@@ -81,7 +81,7 @@ export const privacyPolicy: LegalDocument = {
       heading: 'Diagnostics',
       paragraphs: [
         'Crashes and errors are reported to Firebase Crashlytics, a Google service, with an installation identifier, your phone’s model and its system version. Reports hold no photos, notes or names.',
-        'Face and text detection on your phone use Google’s ML Kit, which can send Google usage and performance figures, but never your photos.',
+        'Face detection, and text recognition on Android, run on your phone with Google’s ML Kit. It can send Google usage and performance figures, but never your photos.',
       ],
     },
     {

@@ -59,7 +59,7 @@ export function PersonAnalyses({ personId }: { personId: string }): ReactElement
           <ListRow
             icon="scan-outline"
             title="Analyze a photo"
-            subtitle="Saved scores are charted here over time"
+            subtitle="Chart three scores over time"
             onPress={openAnalyzer}
           />
         </ListGroup>

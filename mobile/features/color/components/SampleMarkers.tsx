@@ -21,7 +21,7 @@ export function SampleMarkers({ samples, activeTarget, scale }: SampleMarkersPro
         const sample = samples[target];
         if (!sample) return null;
         const label = targetLabels[target];
-        const labelWidth = 14 + 6.5 * label.length;
+        const labelWidth = 16 + 6.5 * label.length;
         return (
           <G key={target} transform={`translate(${sample.x} ${sample.y}) scale(${scale})`}>
             <Circle r={11} fill="none" stroke={palette.ink} strokeOpacity={0.35} strokeWidth={5} />
@@ -32,8 +32,8 @@ export function SampleMarkers({ samples, activeTarget, scale }: SampleMarkersPro
               strokeWidth={3}
             />
             <Rect
-              x={16}
-              y={-9}
+              x={-labelWidth / 2}
+              y={16}
               width={labelWidth}
               height={18}
               rx={9}
@@ -41,8 +41,7 @@ export function SampleMarkers({ samples, activeTarget, scale }: SampleMarkersPro
               opacity={0.75}
             />
             <SvgText
-              x={16 + labelWidth / 2}
-              y={3.6}
+              y={28.6}
               textAnchor="middle"
               fontSize={10.5}
               fontFamily="Poppins-Medium"

@@ -88,7 +88,7 @@ export function UndertoneCard({ measurement }: { measurement: ColorMeasurement }
       <Divider />
       <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
         <Figure label="Depth" value={classifyDepth(typologyAngle)} />
-        <Figure label="Typology angle" value={`${typologyAngle.toFixed(1)}°`} />
+        <Figure label="Depth angle" value={`${typologyAngle.toFixed(1)}°`} />
         <Figure label="Hue angle" value={`${hueAngle.toFixed(1)}°`} />
       </View>
     </Card>

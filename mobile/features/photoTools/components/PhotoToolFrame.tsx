@@ -5,6 +5,13 @@ import { MissingPersonScreen } from '@/features/people';
 
 import type { PhotoTool } from '../hooks/usePhotoTool';
 
+const discardPrompt = {
+  title: 'Leave without saving?',
+  message: 'This photo and its result aren’t in a journal yet.',
+  confirmLabel: 'Discard result',
+  cancelLabel: 'Stay here',
+};
+
 interface PhotoToolFrameProps {
   tool: PhotoTool;
   hasUnsavedWork: boolean;
@@ -23,7 +30,7 @@ export function PhotoToolFrame({
     <>
       {children}
       {sheets}
-      <DiscardGuard ref={guardRef} isDirty={hasUnsavedWork} />
+      <DiscardGuard ref={guardRef} isDirty={hasUnsavedWork} prompt={discardPrompt} />
     </>
   );
 }

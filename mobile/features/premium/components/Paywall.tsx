@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Screen, TextButton } from '@/components/ui';
+import { Button, Screen, Text, TextButton } from '@/components/ui';
 import { useSession } from '@/features/account';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { OFFLINE_MESSAGE } from '@/lib/api';
@@ -46,13 +46,18 @@ export function Paywall({ onUnlocked }: PaywallProps): ReactElement {
     <>
       {problem && <TransactionNotice problem={problem} />}
       {selectedPlan && (
-        <Button
-          label={isOnline ? formatSubscribeLabel(selectedPlan) : OFFLINE_MESSAGE}
-          variant="accent"
-          isLoading={pendingKind === 'purchase' || isUnlocked}
-          isDisabled={!isOnline}
-          onPress={() => purchasePlan(selectedPlan.id)}
-        />
+        <>
+          <Text variant="caption" className="text-center">
+            Renews each {selectedPlan.period} until you cancel.
+          </Text>
+          <Button
+            label={isOnline ? formatSubscribeLabel(selectedPlan) : OFFLINE_MESSAGE}
+            variant="accent"
+            isLoading={pendingKind === 'purchase' || isUnlocked}
+            isDisabled={!isOnline}
+            onPress={() => purchasePlan(selectedPlan.id)}
+          />
+        </>
       )}
       <View className="-my-1 flex-row flex-wrap justify-center gap-x-5">
         <TextButton
@@ -76,9 +81,13 @@ export function Paywall({ onUnlocked }: PaywallProps): ReactElement {
         ) : (
           <PlansFallback query={plansQuery} />
         )}
+        <Text variant="secondary" className="text-center">
+          Everything else in Lamella stays free.
+        </Text>
         {!isSignedIn && (
           <TextButton
             label="Already have Premium? Sign in"
+            className="-mt-3"
             onPress={() => navigation.navigate('SignIn')}
           />
         )}

@@ -37,29 +37,31 @@ export function PaywallHero(): ReactElement {
   const routineSubject = useProfile().path === 'personal' ? 'your skin' : 'each client';
 
   return (
-    <InverseSurface>
+    <InverseSurface className="grow">
       {isFocused && <StatusBar style="light" />}
-      <View className="gap-4 px-6 pb-6" style={{ paddingTop: insets.top }}>
-        <View className="-mb-2 -mr-2 flex-row items-center justify-between pt-2">
+      <View className="grow px-6" style={{ paddingTop: insets.top }}>
+        <View className="-mr-2 flex-row items-center justify-between pt-2">
           <LogoMark />
           <IconButton icon="close" label="Close" onPress={navigation.goBack} />
         </View>
-        <Text variant="title" role="heading">
-          Lamella Premium
-        </Text>
-        <Benefit
-          icon="scan-outline"
-          title="Skin Analyzer"
-          description="Three scores, mapped on the face"
-        />
-        <Benefit
-          icon="sparkles-outline"
-          title="Clinical routines"
-          description={`A draft for ${routineSubject}, yours to edit`}
-        />
+        <View className="grow justify-center gap-4 pb-4">
+          <Text variant="title" role="heading">
+            Lamella Premium
+          </Text>
+          <Benefit
+            icon="scan-outline"
+            title="Skin Analyzer"
+            description="Three scores, mapped on the face"
+          />
+          <Benefit
+            icon="sparkles-outline"
+            title="Clinical routines"
+            description={`A draft for ${routineSubject}, yours to edit`}
+          />
+        </View>
       </View>
       <Waves
-        height={64}
+        height={56}
         colors={[palette.green, palette.sage, colors.background]}
         className="-mb-px"
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Badge, OptionCard, Text } from '@/components/ui';
+import { Badge, OptionCard } from '@/components/ui';
 import type { Plan } from '@/services';
 
 import { calculateMonthlyPrice, calculateSavingPercent, formatPrice, planLabels } from '../plans';
@@ -13,34 +13,28 @@ interface PlanOptionsProps {
 }
 
 export function PlanOptions({ plans, selectedPlan, onSelect }: PlanOptionsProps): ReactElement {
-  const renewalPrice = formatPrice(selectedPlan.price, selectedPlan.currency);
   return (
-    <>
-      <View role="radiogroup" aria-label="Plan" className="gap-3 pt-2">
-        {plans.map((plan) => {
-          const savingPercent = calculateSavingPercent(plan, plans);
-          const monthlyPrice = formatPrice(calculateMonthlyPrice(plan), plan.currency);
-          return (
-            <View key={plan.id}>
-              <OptionCard
-                title={planLabels[plan.period]}
-                subtitle={plan.period === 'year' ? `${monthlyPrice} a month` : 'Cancel any time'}
-                value={formatPrice(plan.price, plan.currency)}
-                isSelected={plan === selectedPlan}
-                onPress={() => onSelect(plan.id)}
-              />
-              {savingPercent > 0 && (
-                <View className="pointer-events-none absolute -top-2.5 right-4">
-                  <Badge label={`Save ${savingPercent}%`} tone="accent" />
-                </View>
-              )}
-            </View>
-          );
-        })}
-      </View>
-      <Text variant="caption" className="text-center">
-        {`Renews each ${selectedPlan.period} at ${renewalPrice} until you cancel.\nEverything else in Lamella stays free.`}
-      </Text>
-    </>
+    <View role="radiogroup" aria-label="Plan" className="gap-3 pt-2">
+      {plans.map((plan) => {
+        const savingPercent = calculateSavingPercent(plan, plans);
+        const monthlyPrice = formatPrice(calculateMonthlyPrice(plan), plan.currency);
+        return (
+          <View key={plan.id}>
+            <OptionCard
+              title={planLabels[plan.period]}
+              subtitle={plan.period === 'year' ? `${monthlyPrice} a month` : 'Cancel any time'}
+              value={formatPrice(plan.price, plan.currency)}
+              isSelected={plan === selectedPlan}
+              onPress={() => onSelect(plan.id)}
+            />
+            {savingPercent > 0 && (
+              <View className="pointer-events-none absolute -top-2.5 right-4">
+                <Badge label={`Save ${savingPercent}%`} tone="accent" />
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </View>
   );
 }

@@ -10,9 +10,9 @@ export function PlansFallback({ query }: { query: UseQueryResult<Plan[]> }): Rea
     return (
       <EmptyState
         isCompact
-        illustration="hours"
+        illustration="error"
         title="Subscriptions are unavailable"
-        message="Premium can’t be bought right now. Everything else in Lamella stays free."
+        message="Premium can’t be bought right now."
       />
     );
   }

@@ -62,7 +62,7 @@ export function LapsedNotice(): ReactElement | null {
       tone="warning"
       icon="time-outline"
       title={`Premium ended ${formatTimestamp(premiumExpires)}`}
-      message="Your saved results and routines are still yours."
+      message="Everything you saved is still here."
     />
   );
 }
