@@ -4,6 +4,7 @@ mod console_mailer;
 mod database;
 mod device_storage;
 mod fake_receipt_verifier;
+mod sample_accounts;
 mod variables;
 
 use std::sync::Arc;
@@ -49,8 +50,13 @@ async fn main() -> anyhow::Result<()> {
             .service(device_storage::put_value)
     };
     let shutdown_signal = startup::listen_for_shutdown_signal()?;
+    let database_settings = settings.database.clone();
     let application =
         Application::build_with_base_app(settings, dependencies, create_base_app).await?;
     println!("Lamella dev server: http://{}", application.address());
+    actix_web::rt::spawn(sample_accounts::seed_and_announce(
+        application.address(),
+        database_settings,
+    ));
     application.run_until(shutdown_signal).await
 }
