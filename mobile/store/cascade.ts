@@ -1,10 +1,4 @@
-import {
-  formatReference,
-  type Collection,
-  type CollectionRegistry,
-  type RecordReference,
-} from './collection';
-import type { AppThunk } from './createStore';
+import { formatReference, type CollectionRegistry, type RecordReference } from './collection';
 import type { RecordTables } from './recordTables';
 
 function indexChildren(
@@ -38,19 +32,4 @@ export function findDescendants(
       ...listDescendants(child),
     ]);
   return roots.flatMap(listDescendants);
-}
-
-/** Counts, by collection name, the other records that deleting this one would delete. */
-export function countDescendants(
-  collection: Collection,
-  id: string,
-): AppThunk<Partial<Record<string, number>>> {
-  return (_dispatch, getState, { collections }) => {
-    const counts: Partial<Record<string, number>> = {};
-    const root = { collection: collection.name, id };
-    for (const descendant of findDescendants(collections, getState().records.data, [root])) {
-      counts[descendant.collection] = (counts[descendant.collection] ?? 0) + 1;
-    }
-    return counts;
-  };
 }

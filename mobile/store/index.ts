@@ -1,4 +1,4 @@
-export { countDescendants, findDescendants } from './cascade';
+export { findDescendants } from './cascade';
 export { deleteRecord, patchRecord, putRecord, type RecordChange } from './changes';
 export {
   defineCollection,
@@ -39,7 +39,8 @@ export { selectCredentials } from './selectors';
 export { splitIntoChunks } from './splitIntoChunks';
 export { parseRecordData, type PendingChange, type RecordEntry } from './storageFormat';
 export {
-  pageReceived,
+  pullCompleted,
+  recordsReceived,
   syncRequested,
   syncTaskChanged,
   type SyncState,

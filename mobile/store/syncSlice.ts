@@ -42,9 +42,11 @@ export const syncSlice = createSlice({
     syncRequested(state, action: PayloadAction<SyncRequest>): void {
       state.request = { ...action.payload };
     },
-    pageReceived(state, action: PayloadAction<{ recordCount: number; hasMore: boolean }>): void {
-      state.receivedRecordCount += action.payload.recordCount;
-      state.hasPulled ||= !action.payload.hasMore;
+    recordsReceived(state, action: PayloadAction<number>): void {
+      state.receivedRecordCount += action.payload;
+    },
+    pullCompleted(state): void {
+      state.hasPulled = true;
     },
     syncTaskChanged(
       state,
@@ -57,4 +59,4 @@ export const syncSlice = createSlice({
   extraReducers: (builder) => builder.addCase(credentialsChanged, () => initialState),
 });
 
-export const { syncRequested, pageReceived, syncTaskChanged } = syncSlice.actions;
+export const { syncRequested, pullCompleted, recordsReceived, syncTaskChanged } = syncSlice.actions;

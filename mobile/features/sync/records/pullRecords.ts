@@ -1,9 +1,10 @@
 import type { ApiSchemas } from '@/lib/api';
 import {
   getEntry,
-  pageReceived,
   parseRecordData,
   planPut,
+  pullCompleted,
+  recordsReceived,
   writeEntries,
   type AppThunk,
   type RecordEntry,
@@ -16,7 +17,6 @@ import { reconcileEntry } from './reconcile';
 
 type SyncPage = ApiSchemas['PullResponse'];
 
-/** Each stored page copies its tables, so larger pages keep a restore close to linear. */
 const PAGE_SIZE = 2_000;
 
 /** Starts over after a record was quarantined, which restores it from the server. */
@@ -50,25 +50,42 @@ function storePage(context: SyncContext, page: SyncPage): AppThunk<Promise<void>
     );
 }
 
-/**
- * Stores the server's changes, each page atomically with its cursor. The stored cursor stops before
- * a record from a newer app version, so that the first launch after an update receives it.
- */
-export function pullRecords(context: SyncContext): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api }) => {
-    let hasMore = true;
-    while (hasMore) {
-      const cursor: number = context.cursor ?? selectInitialCursor(getState());
+/** Fetches pages until they hold `minimumCount` changes or none is left, and joins them. */
+function fetchPages(
+  context: SyncContext,
+  cursor: number,
+  minimumCount: number,
+): AppThunk<Promise<SyncPage>> {
+  return async (dispatch, _getState, { api }) => {
+    let joined: SyncPage = { changes: [], cursor, hasMore: true };
+    do {
       const { data: page } = await api.get<SyncPage>('/sync', {
         ...context.requestConfig,
-        params: { cursor, limit: PAGE_SIZE },
+        params: { cursor: joined.cursor, limit: PAGE_SIZE },
       });
+      dispatch(recordsReceived(page.changes.filter((change) => change.data).length));
+      joined = { ...page, changes: joined.changes.concat(page.changes) };
+    } while (joined.hasMore && joined.changes.length < minimumCount);
+    return joined;
+  };
+}
+
+/**
+ * Stores the server's changes, atomically with their cursor. The stored cursor stops before a
+ * record from a newer app version, so that the first launch after an update receives it.
+ */
+export function pullRecords(context: SyncContext): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    let cursor = context.cursor ?? selectInitialCursor(getState());
+    let storedCount = 0;
+    let page: SyncPage;
+    do {
+      // Each write copies its tables, so writes double in size to keep a restore linear.
+      page = await dispatch(fetchPages(context, cursor, storedCount));
       if (page.changes.length > 0) await dispatch(storePage(context, page));
-      context.cursor = page.cursor;
-      hasMore = page.hasMore;
-      dispatch(
-        pageReceived({ recordCount: page.changes.filter((change) => change.data).length, hasMore }),
-      );
-    }
+      storedCount += page.changes.length;
+      cursor = context.cursor = page.cursor;
+    } while (page.hasMore);
+    dispatch(pullCompleted());
   };
 }
