@@ -7,7 +7,7 @@ import { buildClient } from '@/test/builders/people';
 import { signIn } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/capture';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { addPhoto, openClient } from '../support/journal';
 import { Phone } from '../support/Phone';
 import { exportFile } from '../support/transfer';
@@ -41,6 +41,7 @@ test('import', async ({ phone, browser }) => {
   await phone.launchApp({ records });
   await openClient(phone);
   await addPhoto(phone);
+  await expect(phone.getText('Photo added')).toBeHidden();
   await phone.pressButton('Back');
   const file = await exportFile(phone);
   await captureScreen(phone, 'transfer/export-ready');

@@ -137,7 +137,9 @@ export function importArchive(
     const ownerId = selectOwnerId(getState());
     const planRecords = (): RecordPlan[] =>
       planImport(getState(), collections, archive, policy).records;
-    const copies = await listPhotoCopies(fileStorage, archive, planRecords());
+    const initialPlan = planRecords();
+    const pendingRecords = new Set(initialPlan.filter(isChanged).map(({ imported }) => imported));
+    const copies = await listPhotoCopies(fileStorage, archive, initialPlan);
     try {
       await processItems(copies, context, async ({ entry, path }) =>
         fileStorage.writeFile(path, await readZipEntry(archive.source, entry)),
@@ -145,7 +147,7 @@ export function importArchive(
       const copiedPaths = new Map(copies.map(({ record, path }) => [record.imported, path]));
       // Planned again, because sync can change records while the photos are copied.
       const changes = planRecords()
-        .filter(isChanged)
+        .filter((record) => isChanged(record) && pendingRecords.has(record.imported))
         .map((record) => buildChange(record, copiedPaths.get(record.imported)));
       await dispatch(commitChanges(changes, ownerId));
     } finally {

@@ -55,7 +55,7 @@ export function ImportReview({ preview, policy, onChangePolicy }: ImportReviewPr
         title={`Export from ${formatTimestamp(exportedAt)}`}
         message={
           hasChanges(preview)
-            ? 'Check what changes before you import it.'
+            ? 'Nothing has changed yet.'
             : 'There is nothing new to import from this file.'
         }
       />
@@ -78,7 +78,7 @@ export function ImportReview({ preview, policy, onChangePolicy }: ImportReviewPr
         icon="add-circle-outline"
         items={[...additions, ...restorations]}
       />
-      <ItemList title="Different on this phone" icon="git-compare-outline" items={conflicts} />
+      <ItemList title="Different on this phone" icon="swap-horizontal-outline" items={conflicts} />
       {conflicts.length > 0 && (
         <View role="radiogroup" aria-label="Version to keep" className="gap-3">
           <OptionCard

@@ -106,7 +106,15 @@ export function ExportDataScreen(): ReactElement {
           message={`${formatCount(quarantinedCount, 'record')} on this phone can’t be read and won’t be included.`}
         />
       )}
-      <DataSummary title="What’s included" />
+      {result?.missingPhotos.length ? (
+        <Notice
+          tone="warning"
+          title="This isn’t a complete copy"
+          message="It has all of your records, with the dates and notes of the missing photos."
+        />
+      ) : (
+        <DataSummary title="What’s included" />
+      )}
       <Notice
         tone="neutral"
         icon="lock-open-outline"
