@@ -101,10 +101,20 @@ impl Batch {
         change.content.is_some() || !self.records.contains_key(&change.key)
     }
 
-    pub fn list_modified_records(&self) -> Vec<(&RecordKey, &Record)> {
-        self.modified_keys
+    /// Each entry is a record's key and its photo key.
+    pub fn delete_descendants(&mut self, descendants: Vec<(RecordKey, Option<Uuid>)>) {
+        for (key, photo_key) in descendants {
+            self.released_photo_keys.extend(photo_key);
+            self.store_tombstone(&key);
+        }
+    }
+
+    /// Returns the records that were modified since the previous call.
+    pub fn take_modified_records(&mut self) -> Vec<(&RecordKey, &Record)> {
+        let keys = std::mem::take(&mut self.modified_keys);
+        self.records
             .iter()
-            .map(|key| (key, &self.records[key]))
+            .filter(|(key, _)| keys.contains(key))
             .collect()
     }
 

@@ -81,43 +81,43 @@ pub async fn push_changes(
             Err(rejection) => rejection,
         })
         .collect();
-    let mut photo_keys = save_batch(&mut transaction, account.id, &batch).await?;
-    photo_keys.extend(batch.released_photo_keys);
+    save_batch(&mut transaction, account.id, &mut batch).await?;
+    transaction.commit().await?;
 
-    if photo_keys.is_empty() {
-        transaction.commit().await?;
-    } else {
-        let photo_keys =
-            repository::filter_unreferenced_photo_keys(&mut transaction, account.id, &photo_keys)
-                .await?;
-        photos::delete_photos(&mut transaction, account.id, &photo_keys).await?;
-        transaction.commit().await?;
+    if !batch.released_photo_keys.is_empty() {
         photo_storage.delete_due_files(&pool, account.id).await?;
     }
     Ok(web::Json(PushResponse { results }))
 }
 
-/// Writes the modified records and cascades their deletions. Returns the photo keys of the
-/// descendants that were deleted.
+/// Writes the modified records, then deletes the descendants and photos of the deleted ones.
 async fn save_batch(
     connection: &mut PgConnection,
     account_id: Uuid,
-    batch: &Batch,
-) -> sqlx::Result<Vec<Uuid>> {
-    let entries = batch.list_modified_records();
-    if entries.is_empty() {
-        return Ok(Vec::new());
+    batch: &mut Batch,
+) -> sqlx::Result<()> {
+    let entries = batch.take_modified_records();
+    if !entries.is_empty() {
+        repository::save_records(connection, account_id, &entries).await?;
+        let tombstones = entries
+            .iter()
+            .filter(|(_, record)| record.content.is_none());
+        let deleted_keys: Vec<_> = tombstones.map(|(key, _)| *key).collect();
+        if !deleted_keys.is_empty() {
+            let descendants =
+                repository::find_descendants(connection, account_id, deleted_keys).await?;
+            batch.delete_descendants(descendants);
+            repository::save_records(connection, account_id, &batch.take_modified_records())
+                .await?;
+        }
+        repository::save_last_version(connection, account_id, batch.last_version).await?;
     }
-    repository::save_records(connection, account_id, &entries).await?;
 
-    let tombstones = entries
-        .iter()
-        .filter(|(_, record)| record.content.is_none());
-    let deleted_keys = tombstones.map(|(key, _)| *key).collect();
-    let descendants =
-        repository::delete_descendants(connection, account_id, deleted_keys, batch.last_version)
-            .await?;
-    let last_version = batch.last_version + descendants.len() as i64;
-    repository::save_last_version(connection, account_id, last_version).await?;
-    Ok(descendants.into_iter().flatten().collect())
+    let photo_keys = &batch.released_photo_keys;
+    if !photo_keys.is_empty() {
+        let unreferenced_keys =
+            repository::filter_unreferenced_photo_keys(connection, account_id, photo_keys).await?;
+        photos::delete_photos(connection, account_id, &unreferenced_keys).await?;
+    }
+    Ok(())
 }

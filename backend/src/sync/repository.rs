@@ -1,3 +1,7 @@
+//! The planner assumes that every account has the average number of records, and then scans all of
+//! a large one. `OFFSET 0` keeps a subquery from being merged into a join, so it stays one index
+//! lookup for each key.
+
 use std::collections::HashMap;
 
 use sqlx::{PgConnection, PgPool};
@@ -48,11 +52,13 @@ pub async fn load_changes_after(
     cursor: i64,
     limit: u32,
 ) -> sqlx::Result<Vec<PulledChange>> {
+    // With the limit hidden in a subquery, the planner reads the index in order and stops early.
     sqlx::query!(
         "SELECT collection, id, version, data FROM (
              SELECT collection, id, version, data,
                     sum(octet_length(data)) OVER (ORDER BY version) AS page_bytes
-             FROM records WHERE account_id = $1 AND version > $2 ORDER BY version LIMIT $3
+             FROM records WHERE account_id = $1 AND version > $2
+             ORDER BY version LIMIT (SELECT $3::bigint)
          ) AS page WHERE coalesce(page_bytes, 0) <= $4 ORDER BY version",
         account_id,
         cursor,
@@ -87,14 +93,14 @@ pub async fn load_records<'a>(
     keys: impl IntoIterator<Item = &'a RecordKey>,
 ) -> sqlx::Result<HashMap<RecordKey, Record>> {
     let (collections, ids) = unzip_keys(keys);
-    // LIMIT keeps the join a primary key lookup for each key, whatever the table statistics say.
     let rows = sqlx::query!(
-        "SELECT record.* FROM (SELECT DISTINCT * FROM unnest($2::text[], $3::text[])) AS key (collection, id),
+        "SELECT record.*
+         FROM (SELECT DISTINCT * FROM unnest($2::text[], $3::text[])) AS key (collection, id),
          LATERAL (
              SELECT collection, id, version, deletion_version, data, parent_collection, parent_id,
                     photo_key
              FROM records WHERE account_id = $1 AND collection = key.collection AND id = key.id
-             LIMIT 1
+             OFFSET 0
          ) AS record",
         account_id,
         &collections as _,
@@ -157,42 +163,33 @@ pub async fn save_records(
     Ok(())
 }
 
-/// Replaces every descendant of `roots` with a tombstone, numbered from `last_version + 1`.
-/// Returns one entry for each descendant: the photo key that it had.
-pub async fn delete_descendants(
+/// Returns the key and photo key of every record below `roots`.
+pub async fn find_descendants(
     connection: &mut PgConnection,
     account_id: Uuid,
     roots: Vec<&RecordKey>,
-    last_version: i64,
-) -> sqlx::Result<Vec<Option<Uuid>>> {
-    if roots.is_empty() {
-        return Ok(Vec::new());
-    }
+) -> sqlx::Result<Vec<(RecordKey, Option<Uuid>)>> {
     let (collections, ids) = unzip_keys(roots);
-    sqlx::query_scalar!(
-        "WITH RECURSIVE descendants AS (
-             SELECT collection, id, photo_key FROM records
-             WHERE account_id = $1
-               AND (parent_collection, parent_id) IN (SELECT * FROM unnest($2::text[], $3::text[]))
-             UNION
-             SELECT child.collection, child.id, child.photo_key
-             FROM descendants AS parent JOIN records AS child
-               ON child.account_id = $1
-              AND (child.parent_collection, child.parent_id) = (parent.collection, parent.id)
-         ), numbered AS (
-             SELECT *, $4 + row_number() OVER () AS version FROM descendants
-         )
-         UPDATE records
-         SET version = numbered.version, deletion_version = numbered.version, data = NULL,
-             parent_collection = NULL, parent_id = NULL, photo_key = NULL
-         FROM numbered
-         WHERE account_id = $1 AND (records.collection, records.id) = (numbered.collection, numbered.id)
-         RETURNING numbered.photo_key",
+    sqlx::query!(
+        r#"WITH RECURSIVE tree AS (
+               SELECT collection COLLATE "C", id COLLATE "C", NULL::uuid AS photo_key, true AS is_root
+               FROM unnest($2::text[], $3::text[]) AS root (collection, id)
+               UNION
+               SELECT child.*, false FROM tree, LATERAL (
+                   SELECT collection, id, photo_key FROM records
+                   WHERE account_id = $1 AND (parent_collection, parent_id) = (tree.collection, tree.id)
+                   OFFSET 0
+               ) AS child
+           )
+           SELECT collection AS "collection!", id AS "id!", photo_key FROM tree WHERE NOT is_root"#,
         account_id,
         &collections as _,
         &ids as _,
-        last_version,
     )
+    .map(|row| {
+        let (collection, id) = (row.collection, row.id);
+        (RecordKey { collection, id }, row.photo_key)
+    })
     .fetch_all(connection)
     .await
 }
@@ -205,7 +202,9 @@ pub async fn filter_unreferenced_photo_keys(
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         r#"SELECT key AS "key!" FROM unnest($2::uuid[]) AS key
-           WHERE NOT EXISTS (SELECT FROM records WHERE account_id = $1 AND photo_key = key)"#,
+           WHERE NOT EXISTS (
+               SELECT FROM records WHERE account_id = $1 AND photo_key = key OFFSET 0
+           )"#,
         account_id,
         photo_keys,
     )
