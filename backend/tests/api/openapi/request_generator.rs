@@ -165,6 +165,7 @@ impl RequestGenerator {
             "string" if schema["format"] == "uuid" => json!(Uuid::from_u128(self.random.random())),
             "string" => json!(self.choose_item(&["Aqua, Glycerin", "fragrance"])),
             "boolean" => json!(self.random.random::<bool>()),
+            "null" => Value::Null,
             _ => json!(self.random.random_range(0..3)),
         }
     }
