@@ -54,6 +54,7 @@ test('builder', async ({ phone }) => {
   await expect(phone.getText('Build a routine.')).toBeVisible();
   await captureScreen(phone, 'routines/home-empty');
   await phone.pressButton('Build my routine');
+  await phone.getControl('checkbox', 'Dehydration').click();
   await phone.getControl('checkbox', 'Dullness').click();
   await captureScreen(phone, 'routines/builder-concerns');
   await phone.pressButton('Continue');

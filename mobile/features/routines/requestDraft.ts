@@ -4,7 +4,7 @@ import type { ApiSchemas } from '@/lib/api';
 import { addCalendarDays, type CalendarDate } from '@/lib/dates';
 import { redactDiseaseNames } from '@/lib/diseaseFilter';
 
-import { createStep } from './rules/defaults';
+import { createStep } from './rules/createStep';
 import type { RoutineDraft, Step } from './schema';
 
 export type DraftRequest = ApiSchemas['GenerateRoutineRequest'];

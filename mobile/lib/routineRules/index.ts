@@ -7,4 +7,4 @@ export {
   isContraindicated,
   normalizeName,
 } from './classify';
-export { type BasicProduct, routineRules } from './ruleData';
+export { type Product, routineRules, type Treatment } from './ruleData';

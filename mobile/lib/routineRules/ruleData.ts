@@ -1,6 +1,6 @@
 import rules from '@data/routine-rules.json';
 
-import type { Contraindication } from '@/constants/skin';
+import type { Concern, Contraindication } from '@/constants/skin';
 
 export interface ActiveClass {
   label: string;
@@ -12,11 +12,22 @@ export interface ActiveClass {
   actions?: string[];
 }
 
-export interface BasicProduct {
+export interface Product {
   name: string;
   action: string;
+  actives: string[];
+  reason: string;
+  instructions: string;
   skinTypes?: string[];
   forConcern?: string;
+  avoidWith?: string[];
+}
+
+export interface Treatment extends Product {
+  benefits: Partial<Record<Concern, number>>;
+  times: string[];
+  weekdays?: number[];
+  isStrong?: boolean;
 }
 
 /** The part of `data/routine-rules.json` that the app reads. `docs/routines.md` describes it. */
@@ -28,10 +39,10 @@ interface RoutineRules {
   >;
   conflicts: { classes: string[]; reason: string }[];
   sunscreenRequiredBy: string[];
-  cleansers: BasicProduct[];
-  moisturizers: BasicProduct[];
-  sunscreens: BasicProduct[];
-  treatments: { actives: string[] }[];
+  cleansers: Product[];
+  moisturizers: Product[];
+  sunscreens: Product[];
+  treatments: Treatment[];
 }
 
 export const routineRules: RoutineRules = rules;

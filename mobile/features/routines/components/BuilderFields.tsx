@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon, ListGroup, ListRow, OptionCard, useToast } from '@/components/ui';
-import { type SkinType, skinTypeLabels } from '@/constants/skin';
+import { CheckboxRow, Icon, ListGroup, ListRow, OptionCard, useToast } from '@/components/ui';
+import { type Concern, concernLabels, type SkinType, skinTypeLabels } from '@/constants/skin';
 import { buildOptions } from '@/lib/options';
 
 import {
@@ -15,6 +15,21 @@ import {
 import type { Step } from '../schema';
 import { WeekdayField } from './WeekdayField';
 
+const concernDescriptions: Record<Concern, string> = {
+  breakouts: 'Pimples that come and go',
+  congestion: 'Blackheads and clogged pores',
+  redness: 'Flushed or blotchy areas',
+  dryness: 'Flaky, rough, short of oil',
+  dehydration: 'Tight and crepey, short of water',
+  oiliness: 'Shine that soon returns',
+  dullness: 'A flat, tired look',
+  dark_spots: 'Marks from sun or blemishes',
+  uneven_texture: 'Bumpy or rough to the touch',
+  fine_lines: 'Around the eyes, mouth or brow',
+  loss_of_firmness: 'Less bounce, softer contours',
+  sensitivity: 'Stings or itches easily',
+};
+
 const skinTypeDescriptions: Record<SkinType, string> = {
   dry: 'Feels tight or flaky, with small pores',
   oily: 'Shiny by midday, with visible pores',
@@ -22,6 +37,29 @@ const skinTypeDescriptions: Record<SkinType, string> = {
   normal: 'Comfortable, rarely tight or shiny',
   sensitive: 'Stings or flushes with new products',
 };
+
+interface ConcernChecklistProps {
+  values: Concern[];
+  onChange: (concerns: Concern[]) => void;
+}
+
+export function ConcernChecklist({ values, onChange }: ConcernChecklistProps): ReactElement {
+  return (
+    <ListGroup>
+      {buildOptions(concernLabels).map(({ value, label }) => (
+        <CheckboxRow
+          key={value}
+          title={label}
+          subtitle={concernDescriptions[value]}
+          isChecked={values.includes(value)}
+          onChange={(isChecked) =>
+            onChange(isChecked ? [...values, value] : values.filter((other) => other !== value))
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}
 
 interface SkinTypeOptionsProps {
   value: SkinType | null;

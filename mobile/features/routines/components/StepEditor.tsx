@@ -5,7 +5,7 @@ import ReorderableList from 'react-native-reorderable-list';
 
 import { Icon, ListGroupItem, ListRow, SegmentedControl, useToast } from '@/components/ui';
 
-import { createStep } from '../rules/defaults';
+import { createStep } from '../rules/createStep';
 import {
   filterByTime,
   insertStep,

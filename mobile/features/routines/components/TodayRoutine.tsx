@@ -19,6 +19,7 @@ import { useRoutines } from '../hooks/useRoutines';
 import { filterByTime, timeDetails } from '../rules/steps';
 import type { TimeOfDay } from '../schema';
 import { Checklist } from './Checklist';
+import { ContraindicationNotice } from './ContraindicationNotice';
 
 const EVENING_START_HOUR = 17;
 const oppositeTimes = { am: 'pm', pm: 'am' } as const;
@@ -34,6 +35,7 @@ interface DueStepsProps {
 }
 
 function DueSteps({ items, initialTime, action }: DueStepsProps): ReactElement {
+  const routines = useRoutines(ME_ID);
   const [selectedTime, setSelectedTime] = useState(initialTime);
   const time =
     filterByTime(items, selectedTime).length > 0 ? selectedTime : oppositeTimes[selectedTime];
@@ -47,6 +49,9 @@ function DueSteps({ items, initialTime, action }: DueStepsProps): ReactElement {
         title={`This ${timeDetails[time].noun}`}
         detail={`${formatProgress(visibleItems)} done`}
       />
+      {routines.map((routine) => (
+        <ContraindicationNotice key={routine.id} routine={routine} />
+      ))}
       <Checklist items={visibleItems} />
       <View className="-my-3 min-h-2 flex-row flex-wrap justify-between">
         {otherItems.length > 0 && (

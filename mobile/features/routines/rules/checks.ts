@@ -5,7 +5,7 @@ import { routineRules } from '@/lib/routineRules';
 
 import type { Step } from '../schema';
 import { type ClassifiedStep, classifyStep, findSensitivityMatch, isPrescription } from './actives';
-import { createStep } from './defaults';
+import { createStep } from './createStep';
 import { buildConflictFix, buildRemovalFix, findConflictReason, type Fix } from './fixes';
 import { hasStarted, patchStep, timeDetails } from './steps';
 import {
@@ -50,7 +50,7 @@ export function checkRoutine({ steps, otherSteps, profile, today }: CheckInput):
   );
 }
 
-function checkContraindication(
+export function checkContraindication(
   steps: readonly ClassifiedStep[],
   contraindication: Contraindication,
 ): RoutineWarning[] {

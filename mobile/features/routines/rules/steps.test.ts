@@ -1,10 +1,11 @@
+import { buildProfile } from '@/test/builders/people';
 import { buildRoutine, buildStep } from '@/test/builders/routines';
 
 import type { Step } from '../schema';
 import { pickLabelActives } from './actives';
-import { suggestBasicSteps } from './defaults';
 import { addActives, applyStepForm } from './stepForm';
 import { moveStep, upsertStep } from './steps';
+import { suggestBasicSteps, suggestMildTreatments } from './suggestions';
 
 function listProducts(steps: Step[]) {
   return steps.map(({ product }) => product);
@@ -59,11 +60,22 @@ test('the generator’s reason goes with the active that it explains', () => {
 });
 
 test('suggested basics follow the skin type and concerns', () => {
-  expect(listProducts(suggestBasicSteps({ skinType: 'oily', concerns: ['dark_spots'] }))).toEqual([
+  expect(
+    listProducts(suggestBasicSteps(buildProfile({ skinType: 'oily', concerns: ['dark_spots'] }))),
+  ).toEqual([
     'Gentle foaming cleanser',
     'Light gel moisturizer',
     'Tinted sunscreen SPF 50',
     'Gentle foaming cleanser',
     'Light gel moisturizer',
   ]);
+});
+
+test.each<[Parameters<typeof buildProfile>[0], string[]]>([
+  [{}, ['Peptide serum', 'Tranexamic acid 3% serum']],
+  [{ contraindications: ['pregnant_or_nursing'] }, ['Peptide serum']],
+  [{ sensitivities: ['peptides'] }, ['Tranexamic acid 3% serum']],
+])('mild suggestions for lines and spots with %j are %j', (answers, expectedProducts) => {
+  const profile = buildProfile({ concerns: ['fine_lines', 'dark_spots'], ...answers });
+  expect(listProducts(suggestMildTreatments(profile))).toEqual(expectedProducts);
 });

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import {
   Button,
   DiscardGuard,
-  MultipleChoiceChips,
   Notice,
   ProgressBar,
   Screen,
@@ -14,7 +13,6 @@ import {
   Text,
   useToast,
 } from '@/components/ui';
-import { concernLabels } from '@/constants/skin';
 import {
   ContraindicationsField,
   MissingPersonScreen,
@@ -28,73 +26,35 @@ import { useToday } from '@/hooks/clock';
 import { useCommit } from '@/hooks/useCommit';
 import { useSaveAndLeave } from '@/hooks/useSaveAndLeave';
 import { createId } from '@/lib/ids';
-import { buildOptions, listKeys } from '@/lib/options';
 import { putRecord } from '@/store';
 
-import { FrequencyList, SkinTypeOptions } from '../components/BuilderFields';
+import { ConcernChecklist, FrequencyList, SkinTypeOptions } from '../components/BuilderFields';
 import { ReminderFields } from '../components/ReminderFields';
 import { RoutineNotices } from '../components/RoutineSettings';
 import { StepEditor } from '../components/StepEditor';
+import { StepOptions } from '../components/StepOptions';
 import { WarningList, WarningSummary } from '../components/WarningList';
 import { useWarnings } from '../hooks/useWarnings';
 import { createRoutine } from '../records';
-import { answeredProfileSchema } from '../rules/answers';
-import { suggestBasicSteps } from '../rules/defaults';
+import { findPageError, listPages, type Page, pageTexts } from '../rules/builderPages';
 import type { StepsUpdate } from '../rules/steps';
-import { type Routine, routineCollection, type Step } from '../schema';
-
-const pageTexts = {
-  concerns: {
-    title: 'What should it work on?',
-    message: 'Pick any concerns, or none for everyday care.',
-  },
-  skinType: {
-    title: 'Which skin type fits best?',
-    message: 'Think of bare skin, an hour after washing.',
-  },
-  safety: { title: 'Anything to avoid?', message: 'Every step is checked against these answers.' },
-  products: {
-    title: 'Choose the products',
-    message: 'We started with the basics. Tap one to change it, or drag to reorder.',
-  },
-  frequency: {
-    title: 'How often?',
-    message: 'Basics suit every day. Start an acid or a retinoid on two days a week.',
-  },
-};
-type Page = keyof typeof pageTexts;
-
-function findPageError(
-  page: Page,
-  profile: SkinProfile,
-  steps: readonly Step[],
-): string | undefined {
-  const findError = (field: keyof SkinProfile): string | undefined =>
-    answeredProfileSchema.shape[field].safeParse(profile[field]).error?.issues[0]?.message;
-  if (page === 'concerns' || page === 'skinType') return findError(page);
-  if (page === 'safety') return findError('contraindications') ?? findError('sensitivities');
-  return steps.length === 0 ? 'Add at least one step.' : undefined;
-}
+import { suggestBasicSteps, suggestMildTreatments } from '../rules/suggestions';
+import { type Routine, routineCollection } from '../schema';
 
 function RoutineBuilder({ person }: { person: Person }): ReactElement {
   const commit = useCommit();
   const showToast = useToast();
   const today = useToday();
   const [routineId] = useState(createId);
-  const [pages] = useState(() =>
-    listKeys(pageTexts).filter((page) => page !== 'safety' || findPageError(page, person, [])),
-  );
+  const [pages] = useState(() => listPages(person));
   const [pageIndex, setPageIndex] = useState(0);
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const [answers, setAnswers] = useState<Partial<SkinProfile>>({});
   const [edits, setEdits] = useState<Partial<Routine>>({});
 
   const profile = useMemo(() => ({ ...person, ...answers }), [answers, person]);
-  const { skinType, concerns } = profile;
-  const suggestedSteps = useMemo(
-    () => suggestBasicSteps({ skinType, concerns }),
-    [concerns, skinType],
-  );
+  const suggestedSteps = useMemo(() => suggestBasicSteps(profile), [profile]);
+  const treatmentOptions = useMemo(() => suggestMildTreatments(profile), [profile]);
   const routine = { ...createRoutine(routineId, person, today), steps: suggestedSteps, ...edits };
   const { steps } = routine;
   const warnings = useWarnings(routine, profile);
@@ -148,15 +108,16 @@ function RoutineBuilder({ person }: { person: Person }): ReactElement {
   );
   const pageFields: Record<Exclude<Page, 'products'>, ReactNode> = {
     concerns: (
-      <MultipleChoiceChips
-        label="Concerns"
-        options={buildOptions(concernLabels)}
-        values={concerns}
+      <ConcernChecklist
+        values={profile.concerns}
         onChange={(value) => editAnswers({ concerns: value })}
       />
     ),
     skinType: (
-      <SkinTypeOptions value={skinType} onChange={(value) => editAnswers({ skinType: value })} />
+      <SkinTypeOptions
+        value={profile.skinType}
+        onChange={(value) => editAnswers({ skinType: value })}
+      />
     ),
     safety: (
       <>
@@ -210,6 +171,12 @@ function RoutineBuilder({ person }: { person: Person }): ReactElement {
         {page === 'products' ? (
           <StepEditor steps={steps} onChange={editSteps} header={introduction}>
             {warningList}
+            <StepOptions
+              title="Mild ideas for these concerns"
+              options={treatmentOptions}
+              steps={steps}
+              onChange={editSteps}
+            />
           </StepEditor>
         ) : (
           <>

@@ -6,13 +6,12 @@ import {
   Button,
   DiscardGuard,
   disclaimerTexts,
-  EmptyState,
   Notice,
   Screen,
   ScreenHeader,
   useToast,
 } from '@/components/ui';
-import { type Person, usePerson } from '@/features/people';
+import { MissingRecordScreen, type Person, usePerson } from '@/features/people';
 import { useProfile } from '@/features/profile';
 import { useCommit } from '@/hooks/useCommit';
 import { useSaveAndLeave } from '@/hooks/useSaveAndLeave';
@@ -21,11 +20,12 @@ import { putRecord, type RecordChange, useRecord } from '@/store';
 
 import { ChecklistSheet } from '../components/Checklist';
 import { DraftChoiceSheet } from '../components/DraftChoiceSheet';
-import { DraftDetails } from '../components/DraftDetails';
+import { DraftNotes } from '../components/DraftNotes';
 import { GenerateCard } from '../components/GenerateCard';
 import { ReminderButton } from '../components/ReminderFields';
 import { RoutineNotices, RoutineSettings } from '../components/RoutineSettings';
 import { StepEditor } from '../components/StepEditor';
+import { StepOptions } from '../components/StepOptions';
 import { WarningList, WarningSummary } from '../components/WarningList';
 import { buildHomeCareDocument } from '../homeCareDocument';
 import { useRoutineHistory } from '../hooks/useRoutines';
@@ -63,6 +63,8 @@ function RoutineEditor({
   const { today } = history;
   const authorName = useProfile().name;
   const [edits, setEdits] = useState<Partial<Routine>>(draft ?? {});
+  // The list's key, so that a new draft is shown from its top.
+  const [appliedDraftCount, setAppliedDraftCount] = useState(0);
 
   const original = saved ?? createRoutine(routineId, person, today);
   const formValues = { ...original, ...edits };
@@ -85,6 +87,11 @@ function RoutineEditor({
 
   function editSteps(update: StepsUpdate): void {
     setEdits((current) => ({ ...current, steps: update(current.steps ?? original.steps) }));
+  }
+
+  function applyDraft(newDraft: RoutineDraft): void {
+    editFields(newDraft);
+    setAppliedDraftCount((count) => count + 1);
   }
 
   function saveRoutine(): void {
@@ -117,6 +124,7 @@ function RoutineEditor({
       }
     >
       <StepEditor
+        key={appliedDraftCount}
         steps={routine.steps}
         onChange={editSteps}
         initialTime={dueTime}
@@ -137,7 +145,13 @@ function RoutineEditor({
           onChange={editSteps}
         />
         <RoutineNotices routine={routine} />
-        <DraftDetails routine={routine} onChange={editSteps} />
+        <DraftNotes notes={routine.notes} />
+        <StepOptions
+          title="Botanical options"
+          options={routine.botanicalOptions}
+          steps={routine.steps}
+          onChange={editSteps}
+        />
         <GenerateCard personId={person.id} routineId={routineId} />
         <RoutineSettings
           routine={formValues}
@@ -150,7 +164,7 @@ function RoutineEditor({
           }
         />
       </StepEditor>
-      <DraftChoiceSheet draft={draft} routine={routine} onReplace={editFields} />
+      <DraftChoiceSheet draft={draft} routine={routine} onReplace={applyDraft} />
       <ChecklistSheet
         date={today}
         isVisible={person.isMe && dueTime !== undefined}
@@ -164,19 +178,13 @@ function RoutineEditor({
 export function RoutineScreen({
   route: { params },
 }: StaticScreenProps<RoutineParams>): ReactElement {
-  const navigation = useNavigation();
   const saved = useRecord(routineCollection, params.routineId);
   const person = usePerson(saved?.ownerId ?? params.personId);
   if (person) return <RoutineEditor {...params} saved={saved} person={person} />;
-
   return (
-    <Screen header={<ScreenHeader />}>
-      <EmptyState
-        illustration="routine"
-        title="This routine was deleted"
-        message="Its steps and reminders went with it."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
-    </Screen>
+    <MissingRecordScreen
+      title="This routine was deleted"
+      message="Its steps and reminders went with it."
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPersonalProfile } from '@/test/builders/people';
-import { buildRoutine, buildStreak } from '@/test/builders/routines';
+import { buildRoutine, buildStep, buildStreak } from '@/test/builders/routines';
 import { pressButton, pressControl, typeText } from '@/test/interactions';
 import { openScreen, readStoredRecords, renderApp } from '@/test/renderApp';
 
@@ -57,6 +57,16 @@ test('a professional checks off their own steps under the local date', async () 
       { id: TODAY, stepIds: [routine.steps[3].id] },
     ]),
   );
+});
+
+test('Home warns when a step is contraindicated', async () => {
+  await renderApp({
+    records: {
+      profile: [buildPersonalProfile({ contraindications: ['pregnant_or_nursing'] })],
+      routines: [buildRoutine({ steps: [buildStep('Retinol serum')] })],
+    },
+  });
+  expect(screen.getByText(/Retinol serum has a retinoid/)).toBeVisible();
 });
 
 test('Home moves to the new day at midnight', async () => {
