@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildClient } from '@/test/builders/people';
 import { buildAnalysisHistory, buildMeasurement } from '@/test/builders/photoResults';
-import { buildErrorResponse, UNREACHABLE } from '@/test/FakeServer';
+import { buildErrorResponse, UNAUTHORIZED, UNREACHABLE } from '@/test/FakeServer';
 import { pressButton, pressControl } from '@/test/interactions';
 import { connectBilling, installPurchase, renderPremiumApp } from '@/test/premium';
 import { openScreen, readStoredRecords, renderApp, setOnline } from '@/test/renderApp';
@@ -129,6 +129,18 @@ describe('the request', () => {
     server.setHandler(ROUTE, UNREACHABLE);
     await pressButton('Take a photo');
     await screen.findByText('Needs a connection');
+
+    server.setHandler(ROUTE, { data: buildMeasurement() });
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('radio', CONGESTION_CARD)).toBeOnTheScreen();
+  });
+
+  it('returns to sign-in on a 401 and keeps the photo', async () => {
+    const { server } = await renderAnalyzer();
+    server.setHandler(ROUTE, UNAUTHORIZED);
+    await pressButton('Take a photo');
+    await submitSignIn();
 
     server.setHandler(ROUTE, { data: buildMeasurement() });
     await pressButton('Try again');

@@ -4,10 +4,11 @@ import { buildPixels } from '@/test/builders/pixels';
 
 import {
   applyGains,
-  calculateHueAngle,
+  calculateLuminance,
   calculateTypologyAngle,
   convertLchToLab,
   formatHex,
+  type LabColor,
 } from './cielab';
 import { calculateMedianColor, getPatchRectangle } from './patch';
 import { findSampleProblem, measureColor } from './samples';
@@ -23,6 +24,14 @@ function parseHex(hex: string) {
 
 function buildSample(hex: string) {
   return { x: 0, y: 0, color: parseHex(hex) };
+}
+
+function expectSameColor(actual: LabColor, { lightness, a, b }: LabColor) {
+  expect(actual).toEqual({
+    lightness: expect.closeTo(lightness, 1),
+    a: expect.closeTo(a, 1),
+    b: expect.closeTo(b, 1),
+  });
 }
 
 const hexColor = fc
@@ -41,11 +50,7 @@ describe('CIELAB', () => {
     ['#00FF00', 87.73, -86.18, 83.18],
     ['#0000FF', 32.3, 79.19, -107.86],
   ])('converts %s to its standard coordinates', (hex, lightness, a, b) => {
-    expect(parseHex(hex)).toEqual({
-      lightness: expect.closeTo(lightness, 1),
-      a: expect.closeTo(a, 1),
-      b: expect.closeTo(b, 1),
-    });
+    expectSameColor(parseHex(hex), { lightness, a, b });
   });
 
   it('round-trips every sRGB color', () => {
@@ -109,11 +114,15 @@ describe('the white reference', () => {
     );
   });
 
-  it('recovers the hue angle under any cast', () => {
+  it('removes any cast and keeps the exposure', () => {
     fc.assert(
       fc.property(skinColor, fc.tuple(gain, gain, gain), (skin, cast) => {
-        const corrected = correctColorCast(applyGains(skin, cast), applyGains(paper, cast));
-        expect(calculateHueAngle(corrected)).toBeCloseTo(calculateHueAngle(skin), 0);
+        const white = applyGains(paper, cast);
+        const exposure = calculateLuminance(white) / calculateLuminance(paper);
+        expectSameColor(
+          correctColorCast(applyGains(skin, cast), white),
+          applyGains(skin, [exposure, exposure, exposure]),
+        );
       }),
     );
   });

@@ -1,3 +1,3 @@
 export { PersonColorResults } from './components/PersonColorResults';
 export { colorFeature } from './feature';
-export { type ColorResult, colorResultCollection } from './schema';
+export type { ColorResult } from './schema';

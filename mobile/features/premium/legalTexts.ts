@@ -53,7 +53,7 @@ export const privacyPolicy: LegalDocument = {
     {
       heading: 'On your phone',
       paragraphs: [
-        'Your profile, hours, clients, photos, routines and logs are kept in the app’s private storage. Photos lose their location and other metadata when you add them, and they stay out of your camera roll.',
+        'Your profile, hours, clients, photos, routines and logs are kept in the app’s private storage. Photos lose their location and other metadata when you add them, and they stay out of your camera roll. An iPhone includes them in its own device backup.',
       ],
     },
     {

@@ -10,12 +10,13 @@ import {
   ListRow,
   SectionHeader,
   SegmentedControl,
+  Text,
 } from '@/components/ui';
 import { ResultList } from '@/features/photoTools';
 import { buildOptions } from '@/lib/options';
 
 import { useAnalyses } from '../hooks/useAnalyses';
-import type { Metric } from '../schema';
+import type { Measurement, Metric } from '../schema';
 import { metricLabels, metrics } from '../scores';
 import { calculateOverallTrend, type DatedMeasurement } from '../trend';
 import { ScoreChart } from './ScoreChart';
@@ -42,6 +43,22 @@ function ProgressCard({ results }: { results: readonly DatedMeasurement[] }): Re
         <TrendRow trend={trend} />
       </View>
     </Card>
+  );
+}
+
+function ScoreSummary({ measurement }: { measurement: Measurement }): ReactElement {
+  return (
+    <View className="gap-1 pt-0.5">
+      <View className="flex-row flex-wrap gap-x-3">
+        {metrics.map((metric) => (
+          <View key={metric}>
+            <Text variant="caption">{shortMetricLabels[metric]}</Text>
+            <Text variant="strong">{measurement[metric]}</Text>
+          </View>
+        ))}
+      </View>
+      {measurement.qualityWarnings.length > 0 && <Badge label="Quality warning" tone="warning" />}
+    </View>
   );
 }
 
@@ -76,14 +93,7 @@ export function PersonAnalyses({ personId }: { personId: string }): ReactElement
       <ResultList
         results={analyses}
         getRowProps={(analysis) => ({
-          subtitle: metrics
-            .map((metric) => `${shortMetricLabels[metric]}\u00A0${analysis[metric]}`)
-            .join(' · '),
-          children: analysis.qualityWarnings.length > 0 && (
-            <View className="mt-1">
-              <Badge label="Quality warning" tone="warning" />
-            </View>
-          ),
+          children: <ScoreSummary measurement={analysis} />,
           onPress: () => navigation.navigate('Analysis', { analysisId: analysis.id }),
         })}
       />

@@ -20,7 +20,7 @@ export function ScoreCards({
 }: ScoreCardsProps): ReactElement {
   const metricColors = useMetricColors();
   return (
-    <View role="radiogroup" aria-label="Score shown on the face map" className="flex-row gap-2">
+    <View role="radiogroup" aria-label="Score shown on the face map" className="flex-row gap-1.5">
       {metrics.map((metric) => {
         const score = measurement[metric];
         const label = metricLabels[metric];
@@ -50,7 +50,12 @@ export function ScoreCards({
                 </Text>
               </ProgressRing>
             </View>
-            <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="badge"
+              className="tracking-[-0.2px]"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {label}
             </Text>
             <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>

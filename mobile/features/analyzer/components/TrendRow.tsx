@@ -15,7 +15,7 @@ export function TrendRow({ trend }: { trend: Trend }): ReactElement {
     improved: {
       icon: 'trending-down',
       title: `Down ${-difference} since ${date}`,
-      subtitle: 'Progress beyond photo-to-photo variation',
+      subtitle: 'Progress, not just photo variation',
     },
     worsened: {
       icon: 'trending-up',

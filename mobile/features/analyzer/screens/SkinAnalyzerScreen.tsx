@@ -43,7 +43,8 @@ function SkinAnalyzer({ personId }: { personId: string | undefined }): ReactElem
   const tool = usePhotoTool(personId, startAttempt);
 
   function renderStep(): ReactElement {
-    if (!attempt) {
+    // Another phone can withdraw consent at any step.
+    if (!attempt || !tool.person?.hasPhotoConsent) {
       return (
         <CaptureStep
           header={<AnalyzerHeader />}

@@ -3,6 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { useTheme } from '@/components/ui';
+import { palette } from '@/constants/theme';
+
 import type { Size, Viewport } from '../geometry';
 
 interface PhotoCropProps {
@@ -53,13 +56,16 @@ export function AnnotatedPhoto({
   ...cropProps
 }: PhotoCropProps & { label: string }): ReactElement {
   const { image, viewport } = cropProps;
+  const { colors } = useTheme();
+  // Without a photo, the white annotations need a dark ground.
+  const backgroundColor = image.uri ? colors.surfaceElevated : palette.forest;
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      className={`overflow-hidden rounded-card ${image.uri ? 'bg-surface-elevated' : 'bg-text-subtle'}`}
-      style={{ aspectRatio: viewport.width / viewport.height }}
+      className="overflow-hidden rounded-card"
+      style={{ aspectRatio: viewport.width / viewport.height, backgroundColor }}
     >
       <PhotoCrop {...cropProps} />
     </View>

@@ -32,24 +32,15 @@ interface CaptureActionsProps {
   disabledReason?: string;
 }
 
-function CaptureActions({ tool, disabledReason }: CaptureActionsProps): ReactElement {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+function CaptureActions({
+  tool,
+  disabledReason,
+  onChoosePerson,
+}: CaptureActionsProps & { onChoosePerson: () => void }): ReactElement {
   const takePhoto = (): void => tool.pickPhoto('camera');
 
   if (disabledReason) return <Button label={disabledReason} isDisabled onPress={takePhoto} />;
-  if (!tool.person) {
-    return (
-      <>
-        <Button label="Choose a person" onPress={() => setIsSheetVisible(true)} />
-        <PersonSheet
-          title={PERSON_QUESTION}
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
-          onSelect={tool.selectPerson}
-        />
-      </>
-    );
-  }
+  if (!tool.person) return <Button label="Choose a person" onPress={onChoosePerson} />;
   return (
     <ConsentGate person={tool.person}>
       <Button
@@ -76,8 +67,12 @@ interface CaptureStepProps extends CaptureActionsProps {
 /** A tool's first step: whose photo it is, their consent, a short guide, then camera or library. */
 export function CaptureStep({ header, guide, ...actionProps }: CaptureStepProps): ReactElement {
   const { person, personId, selectPerson } = actionProps.tool;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
-    <Screen header={header} footer={<CaptureActions {...actionProps} />}>
+    <Screen
+      header={header}
+      footer={<CaptureActions {...actionProps} onChoosePerson={() => setIsSheetVisible(true)} />}
+    >
       <View className="gap-3">
         <PersonPicker label={PERSON_QUESTION} personId={personId} onChange={selectPerson} />
         {person && !person.hasPhotoConsent && (
@@ -105,6 +100,12 @@ export function CaptureStep({ header, guide, ...actionProps }: CaptureStepProps)
           {guide.privacyNote}
         </Text>
       </View>
+      <PersonSheet
+        title={PERSON_QUESTION}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onSelect={selectPerson}
+      />
     </Screen>
   );
 }

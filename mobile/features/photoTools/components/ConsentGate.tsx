@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Button, useToast } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { type Person, PhotoConsentSheet } from '@/features/people';
 
 interface ConsentGateProps {
@@ -10,7 +10,6 @@ interface ConsentGateProps {
 
 /** Replaces `children` with a button that records the person's photo consent, until there is one. */
 export function ConsentGate({ person, children }: ConsentGateProps): ReactElement {
-  const showToast = useToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
@@ -23,7 +22,6 @@ export function ConsentGate({ person, children }: ConsentGateProps): ReactElemen
         person={person}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        onRecorded={() => showToast({ message: 'Consent recorded', tone: 'success' })}
       />
     </>
   );

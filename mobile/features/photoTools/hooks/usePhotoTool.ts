@@ -35,8 +35,8 @@ export function usePhotoTool(
 ): PhotoTool {
   const { fileStorage, imageEditor } = useServices();
   const { path } = useProfile();
-  const [selectedPersonId, selectPerson] = useState(initialPersonId);
-  const personId = selectedPersonId ?? (path === 'personal' ? ME_ID : undefined);
+  const defaultPersonId = path === 'personal' ? ME_ID : undefined;
+  const [personId, selectPerson] = useState(initialPersonId ?? defaultPersonId);
   const person = usePerson(personId);
   const guardRef = useRef<DiscardGuardHandle>(null);
   const imageUrisRef = useRef<string[]>([]);
