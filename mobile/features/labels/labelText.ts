@@ -27,8 +27,3 @@ export async function readLabelPhoto(
     await fileStorage.deleteTemporaryFile(uri);
   }
 }
-
-/** A line break, not a comma, joins the two, so a name that spans both photos stays whole. */
-export function appendLabelText(text: string, addition: string): string {
-  return `${text.trimEnd()}\n${addition}`.trimStart();
-}

@@ -55,7 +55,7 @@ test('reports Unknown entries and text-only sensitivities as limits', () => {
   const entries = checkEntries([buildUnknownEntry('Velmorine')], sensitivities);
 
   expect(describeLimits(entries, sensitivities)).toEqual([
-    '1 entry is not in our library and may still be a concern.',
+    '1 Unknown entry may still be a concern.',
     '“zorbium” is not in our library, so it was matched as text only.',
   ]);
 });

@@ -33,7 +33,7 @@ export function describeLimits(
   );
   if (unknownCount === 0) return limits;
   return [
-    `${formatCount(unknownCount, 'entry is', 'entries are')} not in our library and may still be a concern.`,
+    `${formatCount(unknownCount, 'Unknown entry', 'Unknown entries')} may still be a concern.`,
     ...limits,
   ];
 }

@@ -1,9 +1,10 @@
 export { getIngredientByInci, getIngredients } from './library';
 export { matchIngredient, matchText } from './matchSensitivities';
 export { findIngredient, getNameIndex } from './nameIndex';
-export { buildNameKey } from './normalize';
+export { buildNameKey, normalizeText } from './normalize';
 export {
   addSensitivities,
+  createPhraseMatcher,
   describeCoverage,
   resolveSensitivity,
   splitSensitivities,

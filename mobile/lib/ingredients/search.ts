@@ -8,7 +8,7 @@ const MIN_FUZZY_QUERY_LENGTH = 4;
 const MAX_FUZZY_QUERY_LENGTH = 48;
 const FUZZY_CANDIDATE_COUNT = 60;
 const MAX_FUZZY_RESULT_COUNT = 20;
-const FUSE_THRESHOLD = 0.35;
+const FUSE_THRESHOLD = 0.3;
 
 export interface SearchResult {
   ingredients: Ingredient[];

@@ -14,7 +14,7 @@ import { buildOptions } from '@/lib/options';
 
 import { categoriesByKind, type CategoryKind, categoryKindLabels } from '../categories';
 
-const EXAMPLE_QUERIES = ['Niacinamide', 'Retinol', 'Vitamin C', 'Shea butter', 'Ceramide'];
+const EXAMPLE_QUERIES = ['Niacinamide', 'Retinol', 'Vitamin C', 'Shea butter'];
 
 export function CategoryBrowser({ onSearch }: { onSearch: (query: string) => void }): ReactElement {
   const navigation = useNavigation();

@@ -28,9 +28,9 @@ export function ComedogenicScale({ rating }: { rating: number | null }): ReactEl
             {RATING_LABELS.map((label, step) => (
               <View
                 key={label}
-                className={`flex-1 items-center rounded-full py-1 ${step === rating ? 'bg-primary' : 'bg-surface-elevated'}`}
+                className={`flex-1 items-center rounded-full py-1 ${step === rating ? 'bg-text' : 'bg-surface-elevated'}`}
               >
-                <Text variant="strong" color={step === rating ? 'onPrimary' : 'textMuted'}>
+                <Text variant="strong" color={step === rating ? 'background' : 'textMuted'}>
                   {step}
                 </Text>
               </View>

@@ -95,7 +95,7 @@ export function IngredientScreen({
         {commonName ? <Text color="textMuted">{commonName}</Text> : null}
       </View>
       {ingredient.description ? <Text variant="reading">{ingredient.description}</Text> : null}
-      <PersonPicker label="Checked for" personId={personId} onChange={setPersonId} />
+      <PersonPicker label="Who is it for?" personId={personId} onChange={setPersonId} />
       {matches.map((sensitivity) => (
         <Notice
           key={sensitivity}

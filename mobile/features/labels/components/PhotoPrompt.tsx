@@ -12,7 +12,7 @@ const prompts = {
   },
   next: {
     title: 'Does the list go on?',
-    message: 'Turn the bottle and add another photo. Its text joins the list below.',
+    message: 'Turn the bottle and add another photo. Its text joins the list.',
   },
   reading: {
     title: 'Reading the label…',

@@ -7,6 +7,7 @@ import { formatCount } from '@/lib/text';
 
 import { type CheckedEntry, isUnknown } from '../checkEntries';
 import { describeLimits } from '../summary';
+import { ContraindicationNotices } from './ContraindicationNotices';
 import { SensitivitySummary } from './SensitivitySummary';
 
 interface ReportSummaryProps {
@@ -35,8 +36,9 @@ export function ReportSummary({
           {formatCount(entries.length, 'ingredient')} · {recognizedCount} recognized
         </Text>
       </View>
-      <PersonPicker label="Checked for" personId={person.id} onChange={onChangePerson} />
+      <PersonPicker label="Who is it for?" personId={person.id} onChange={onChangePerson} />
       <SensitivitySummary entries={entries} person={person} />
+      <ContraindicationNotices entries={entries} person={person} />
       {limits.length > 0 && (
         <Notice
           tone="warning"

@@ -22,7 +22,8 @@ import { parseLabel } from '../api';
 import { PhotoPrompt } from '../components/PhotoPrompt';
 import { RecentScans } from '../components/RecentScans';
 import { useLabelDraft } from '../hooks/useLabelDraft';
-import { appendLabelText, readLabelPhoto, validateLabelText } from '../labelText';
+import { readLabelPhoto, validateLabelText } from '../labelText';
+import { mergePhotoText } from '../mergePhotoText';
 
 export function LabelScannerScreen({
   route,
@@ -33,6 +34,7 @@ export function LabelScannerScreen({
   const showToast = useToast();
   const isOnline = useIsOnline();
   const [text, setText] = useLabelDraft();
+  const hasText = text !== '';
   const [textError, setTextError] = useState<string>();
   const [isPhotoUnreadable, setIsPhotoUnreadable] = useState(false);
   const parsing = useMutation({ mutationFn: () => parseLabel(services.api, text) });
@@ -47,7 +49,7 @@ export function LabelScannerScreen({
   async function addPhotoText(photo: PickedPhoto): Promise<void> {
     const photoText = await readLabelPhoto(services, photo.uri);
     if (photoText === '') setIsPhotoUnreadable(true);
-    else changeText(appendLabelText(text, photoText));
+    else changeText(mergePhotoText(text, photoText));
   }
 
   function clearText(): void {
@@ -70,6 +72,15 @@ export function LabelScannerScreen({
     });
   }
 
+  // Once there is text, the field comes first, so that it stays clear of the keyboard.
+  const photoPrompt = (
+    <PhotoPrompt
+      hasText={hasText}
+      isReading={photoPicker.isBusy}
+      onPickPhoto={photoPicker.pickPhoto}
+    />
+  );
+
   return (
     <Screen
       header={
@@ -87,7 +98,7 @@ export function LabelScannerScreen({
       footer={
         <Button
           label="Check ingredients"
-          variant={text === '' ? 'outline' : 'primary'}
+          variant={hasText ? 'primary' : 'outline'}
           isLoading={parsing.isPending}
           isDisabled={!isOnline || photoPicker.isBusy}
           onPress={submitText}
@@ -109,19 +120,13 @@ export function LabelScannerScreen({
           message="Move closer, avoid glare and hold still, or type the list below."
         />
       )}
-      <PhotoPrompt
-        hasText={text !== ''}
-        isReading={photoPicker.isBusy}
-        onPickPhoto={photoPicker.pickPhoto}
-      />
+      {!hasText && photoPrompt}
       <TextField
         label="Ingredient list"
         placeholder="Or type or paste it: Water, Glycerin, …"
-        hint={
-          text === '' ? undefined : 'Compare it with the pack and fix anything that is missing.'
-        }
+        hint={hasText ? 'Compare it with the pack and fix anything that is missing.' : undefined}
         error={textError}
-        className={text === '' ? '' : 'h-56'}
+        className={hasText ? 'h-56' : ''}
         multiline
         autoCapitalize="none"
         autoCorrect={false}
@@ -130,7 +135,7 @@ export function LabelScannerScreen({
         value={text}
         onChangeText={changeText}
       />
-      {text !== '' && (
+      {hasText && (
         <TextButton
           label="Start over"
           icon="refresh-outline"
@@ -138,6 +143,7 @@ export function LabelScannerScreen({
           onPress={clearText}
         />
       )}
+      {hasText && photoPrompt}
       <RecentScans personId={personId} />
       {photoPicker.sheets}
     </Screen>
