@@ -40,6 +40,7 @@ describe('contraindications', () => {
     'Benzoyl Peroxide',
     'Ascorbic Acid',
     'Salix Alba Bark Extract',
+    'Methyl Salicylate',
     'Niacinamide',
   ];
 
@@ -51,7 +52,7 @@ describe('contraindications', () => {
     ],
     ['prescription_retinoid', ['Retinol', 'Salicylic Acid', 'Glycolic Acid']],
     ['recent_procedure', ['Retinol', 'Salicylic Acid', 'Glycolic Acid', 'Papain', 'Ascorbic Acid']],
-    ['aspirin_allergy', ['Salicylic Acid', 'Salix Alba Bark Extract']],
+    ['aspirin_allergy', ['Salicylic Acid', 'Salix Alba Bark Extract', 'Methyl Salicylate']],
   ])('%s warns about exactly %j', (contraindication, expectedActives) => {
     const flaggedActives = actives.filter((active) =>
       listKinds([buildStep('Serum', { actives: [active] })], {
@@ -61,7 +62,7 @@ describe('contraindications', () => {
     expect(flaggedActives).toEqual(expectedActives);
   });
 
-  test.each(['RETINOL serum', 'Retin-A', '2% BHA liquid', 'retinol0.5%'])(
+  test.each(['RETINOL serum', 'Retin-A', 'Tri-Luma', '2% BHA liquid', 'retinol0.5%'])(
     'the product name %j counts without actives',
     (product) => {
       expect(
