@@ -24,7 +24,7 @@ struct EdgeContext<'a> {
     segment: &'a [Token],
     is_matched: Vec<bool>,
     has_lost_separators: bool,
-    quality: TextQuality,
+    is_damaged: bool,
 }
 
 /// Removes the names that continue into the tokens before or after them.
@@ -68,101 +68,77 @@ impl<'a> EdgeContext<'a> {
             segment,
             is_matched,
             has_lost_separators,
-            quality,
+            is_damaged: quality == TextQuality::Damaged,
         }
     }
 
-    fn has_valid_start(&self, name: Range<usize>) -> bool {
-        let name_start = &self.segment[name.start];
-        let index = self.skip_ignorable_prefix(name.start);
-        let Some(previous_index) = index.checked_sub(1) else {
+    fn has_valid_start(&self, range: Range<usize>) -> bool {
+        let index = self.skip_ignorable_prefix(range.start);
+        if index == 0 {
             return true;
-        };
-        let (previous, first) = (&self.segment[previous_index], &self.segment[index]);
+        }
+        let name = &self.segment[range];
+        let (previous, first) = (&self.segment[index - 1], &self.segment[index]);
         if previous.bracket_depth < first.bracket_depth || is_conjunction(&previous.word) {
             return true;
         }
         if self.is_inside_name(index) {
             return false;
         }
-        if self.is_matched[previous_index]
-            || self.is_ocr_noise(previous) && is_standalone_name(&name_start.word)
-        {
+        if self.is_matched[index - 1] || self.follows_ocr_noise(previous, name) {
             return true;
         }
         match first.boundary {
-            _ if name.len() > 1
-                && self.is_ocr_noise(previous)
-                && !self.vocabulary.is_rarely_first(&name_start.word) =>
-            {
-                true
-            }
-            Boundary::Space => {
-                self.has_lost_separators && self.can_split_between(previous, name_start)
-            }
+            Boundary::Space => self.has_lost_separators && self.can_split(previous, &name[0]),
             // "Rosa Alba Extract/Rose Extract" gives synonyms; "Ulva/Undaria Extract" is one name.
             Boundary::Slash => {
-                self.ends_synonym(&self.segment[name.end - 1], previous)
-                    || name.len() <= 2
-                        && !self.vocabulary.is_rarely_last(&previous.word)
-                        && !self
-                            .vocabulary
-                            .is_rarely_first(&self.segment[name.end - 1].word)
+                let last = &name[name.len() - 1];
+                are_synonym_endings(last, previous)
+                    || name.len() <= 2 && self.can_split(previous, last)
             }
             // "Rosa Alba (Rose) Water" continues after its annotation.
             _ if previous.bracket_depth > first.bracket_depth => {
-                self.is_outer_token_matched((0..index).rev(), first.bracket_depth)
-                    || !self.vocabulary.is_rarely_first(&name_start.word)
+                self.follows_annotated_name(index) || self.can_start_name(&name[0])
             }
             // Most lists start with water, whatever the line before says.
-            _ => {
-                !self.vocabulary.is_rarely_last(&previous.word)
-                    && (name_start.word == "water"
-                        || name.len() > 1
-                        || !self.vocabulary.is_rarely_first(&name_start.word))
-            }
+            _ if name.len() > 1 || name[0].word == "water" => self.can_end_name(previous),
+            _ => self.can_end_name(previous) && self.can_start_name(&name[0]),
         }
     }
 
-    fn has_valid_end(&self, index: usize) -> bool {
-        let last = &self.segment[index - 1];
+    fn has_valid_end(&self, end: usize) -> bool {
+        let last = &self.segment[end - 1];
         // "Zea Mays (Corn) Silk Extract" continues after its annotation.
-        let Some(next_index) = (index..self.segment.len())
-            .find(|next| self.segment[*next].bracket_depth <= last.bracket_depth)
-        else {
+        let is_annotation = |token: &&Token| token.bracket_depth > last.bracket_depth;
+        let index = end + self.segment[end..].iter().take_while(is_annotation).count();
+        let Some(next) = self.segment.get(index) else {
             return true;
         };
-        let next = &self.segment[next_index];
-        if next.bracket_depth < last.bracket_depth
-            || is_qualifier(&next.word)
-            || is_prose_word(&next.word)
-            || is_remark_start(&next.word)
-        {
+        let is_remark =
+            is_qualifier(&next.word) || is_prose_word(&next.word) || is_remark_start(&next.word);
+        if is_remark || next.bracket_depth < last.bracket_depth {
             return true;
         }
-        if self.is_inside_name(next_index) {
+        if self.is_inside_name(index) {
             return false;
         }
-        if self.is_matched[next_index] {
+        if self.is_matched[index] {
             return true;
         }
         match next.boundary {
             Boundary::Space => {
-                (self.has_lost_separators || self.quality == TextQuality::Damaged)
-                    && self.can_split_between(last, next)
+                (self.has_lost_separators || self.is_damaged) && self.can_split(last, next)
             }
-            Boundary::Slash
-                if self
-                    .get_following_tokens(next_index)
-                    .any(|token| self.ends_synonym(last, token)) =>
-            {
-                true
+            Boundary::Slash => {
+                let mut following_tokens = self.get_following_tokens(index);
+                self.can_split(last, next)
+                    || following_tokens.any(|token| are_synonym_endings(last, token))
             }
-            Boundary::Slash if self.vocabulary.is_rarely_last(&last.word) => false,
-            Boundary::Soft if next.word.len() <= MAX_NOISE_WORD_LENGTH => {
+            // A net content or a batch code on the next line.
+            _ if next.word.len() <= MAX_NOISE_WORD_LENGTH => {
                 !self.vocabulary.has_bigram(&last.word, &next.word)
             }
-            _ => !self.vocabulary.is_rarely_first(&next.word),
+            _ => self.can_start_name(next),
         }
     }
 
@@ -178,40 +154,41 @@ impl<'a> EdgeContext<'a> {
                     || index == 1 && is_combining_name(&left.word)
                     || is_combining_name(&right.word)
                     || self.vocabulary.has_bigram(&left.word, &right.word)
-                    || self.vocabulary.is_rarely_last(&left.word)
-                        && self.vocabulary.is_rarely_first(&right.word)
+                    || !self.can_end_name(left) && !self.can_start_name(right)
             }
             _ => false,
         }
     }
 
-    /// Synonyms end in the same word, or one of them is a color index number.
-    fn ends_synonym(&self, name_end: &Token, other_end: &Token) -> bool {
-        name_end.word == other_end.word || is_color_index(&name_end.word)
+    fn can_start_name(&self, token: &Token) -> bool {
+        !self.vocabulary.is_rarely_first(&token.word)
     }
 
-    fn can_split_between(&self, left: &Token, right: &Token) -> bool {
-        !is_prose_word(&left.word)
-            && !self.vocabulary.is_rarely_last(&left.word)
-            && !self.vocabulary.is_rarely_first(&right.word)
+    fn can_end_name(&self, token: &Token) -> bool {
+        !self.vocabulary.is_rarely_last(&token.word)
     }
 
-    fn is_ocr_noise(&self, token: &Token) -> bool {
-        self.quality == TextQuality::Damaged && !self.vocabulary.is_inci_word(&token.word)
+    fn can_split(&self, left: &Token, right: &Token) -> bool {
+        !is_prose_word(&left.word) && self.can_end_name(left) && self.can_start_name(right)
+    }
+
+    /// A one-word name could be the end of the misread word before it, so it needs more evidence.
+    fn follows_ocr_noise(&self, previous: &Token, name: &[Token]) -> bool {
+        let is_distinct =
+            is_standalone_name(&name[0].word) || name.len() > 1 && self.can_start_name(&name[0]);
+        self.is_damaged && is_distinct && !self.vocabulary.is_inci_word(&previous.word)
+    }
+
+    fn follows_annotated_name(&self, index: usize) -> bool {
+        let depth = self.segment[index].bracket_depth;
+        self.segment[..index]
+            .iter()
+            .rposition(|token| token.bracket_depth <= depth)
+            .is_none_or(|outer_index| self.is_matched[outer_index])
     }
 
     fn get_following_tokens(&self, index: usize) -> impl Iterator<Item = &Token> {
         self.segment[index..].iter().take(MAX_SYNONYM_TOKEN_COUNT)
-    }
-
-    fn is_outer_token_matched(
-        &self,
-        mut indexes: impl Iterator<Item = usize>,
-        depth: usize,
-    ) -> bool {
-        indexes
-            .find(|index| self.segment[*index].bracket_depth <= depth)
-            .is_none_or(|index| self.is_matched[index])
     }
 
     /// Returns the index of the first qualifier or stray character directly before `index`.
@@ -231,4 +208,9 @@ impl<'a> EdgeContext<'a> {
         }
         index
     }
+}
+
+/// Synonyms end in the same word, or one of them is a color index number.
+fn are_synonym_endings(name_end: &Token, other_end: &Token) -> bool {
+    name_end.word == other_end.word || is_color_index(&name_end.word)
 }

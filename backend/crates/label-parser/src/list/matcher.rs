@@ -9,8 +9,9 @@ use crate::text::{Token, build_key, tokenize};
 
 const MAX_NAME_TOKEN_COUNT: usize = 14;
 const MAX_CORRECTED_WORD_COUNT: usize = 8;
+const MAX_MISSPELLED_WORD_COUNT: usize = 3;
 /// Bounds the time spent on junk. Once a label has used these up, only exact names match.
-const MAX_CORRECTION_LOOKUP_COUNT: usize = 3_000;
+const MAX_CORRECTION_LOOKUP_COUNT: usize = 1_500;
 /// Subtracted from the score of each name, so that one long name beats two short ones.
 const NAME_PENALTY: usize = 2;
 
@@ -42,36 +43,17 @@ impl<'a> NameMatcher<'a> {
                 name_match,
             }];
         }
-        // Element `start` holds the best score of `segment[start..]` and the name that begins there.
-        let mut solutions: Vec<(usize, Option<NameSpan>)> = vec![(0, None); segment.len() + 1];
-        for start in (0..segment.len()).rev() {
-            solutions[start].0 = solutions[start + 1].0;
-            for end in start + 1..=segment.len().min(start + MAX_NAME_TOKEN_COUNT) {
-                let Some(name_match) = self.match_range(segment, start..end) else {
-                    continue;
-                };
-                let score = calculate_score(&segment[start..end], name_match) + solutions[end].0;
-                if score > solutions[start].0 {
-                    solutions[start] = (
-                        score,
-                        Some(NameSpan {
-                            range: start..end,
-                            name_match,
-                        }),
-                    );
-                }
+        // Correction is the slow step, and most short segments need none.
+        if segment.len() <= MAX_NAME_TOKEN_COUNT {
+            let exact_names = select_best_names(segment, |range| self.match_exact(segment, range));
+            if covers_segment(segment, &exact_names) {
+                return exact_names;
             }
         }
-        let mut names: Vec<NameSpan> = Vec::new();
-        for name in solutions.into_iter().filter_map(|(_, name)| name) {
-            if names
-                .last()
-                .is_none_or(|previous| previous.range.end <= name.range.start)
-            {
-                names.push(name);
-            }
-        }
-        names
+        select_best_names(segment, |range| {
+            self.match_exact(segment, range.clone())
+                .or_else(|| self.find_corrected(&segment[range]))
+        })
     }
 
     /// Looks `tokens` up as printed, then without annotations.
@@ -82,7 +64,7 @@ impl<'a> NameMatcher<'a> {
         })
     }
 
-    fn match_range(&mut self, segment: &[Token], range: Range<usize>) -> Option<NameMatch> {
+    fn match_exact(&self, segment: &[Token], range: Range<usize>) -> Option<NameMatch> {
         let tokens = &segment[range.clone()];
         let depth = tokens[0].bracket_depth;
         if tokens.iter().any(|token| token.bracket_depth < depth) {
@@ -101,7 +83,6 @@ impl<'a> NameMatcher<'a> {
         }
         self.find_exact(tokens)
             .or_else(|| self.find_rearranged(tokens))
-            .or_else(|| self.find_corrected(tokens))
     }
 
     /// Matches the botanical names whose brackets enclose part of the INCI name.
@@ -126,7 +107,10 @@ impl<'a> NameMatcher<'a> {
     }
 
     fn find_corrected(&mut self, tokens: &[Token]) -> Option<NameMatch> {
-        if self.remaining_lookup_count == 0 {
+        let depth = tokens[0].bracket_depth;
+        let has_balanced_brackets = tokens[tokens.len() - 1].bracket_depth == depth
+            && tokens.iter().all(|token| token.bracket_depth >= depth);
+        if self.remaining_lookup_count == 0 || !has_balanced_brackets {
             return None;
         }
         let words: Vec<&str> = skip_annotations(tokens)
@@ -137,7 +121,7 @@ impl<'a> NameMatcher<'a> {
             .filter(|word| !self.library.vocabulary.is_inci_word(word))
             .count();
         if words.len() > MAX_CORRECTED_WORD_COUNT
-            || unknown_word_count > 3
+            || unknown_word_count > MAX_MISSPELLED_WORD_COUNT
             || words.iter().any(|word| is_prose_word(word))
         {
             return None;
@@ -145,6 +129,57 @@ impl<'a> NameMatcher<'a> {
         self.remaining_lookup_count -= 1;
         self.library.find_corrected(&words)
     }
+}
+
+fn select_best_names(
+    segment: &[Token],
+    mut match_range: impl FnMut(Range<usize>) -> Option<NameMatch>,
+) -> Vec<NameSpan> {
+    // Element `start` holds the best score of `segment[start..]` and the name that begins there.
+    let mut solutions: Vec<(usize, Option<NameSpan>)> = vec![(0, None); segment.len() + 1];
+    for start in (0..segment.len()).rev() {
+        solutions[start].0 = solutions[start + 1].0;
+        for end in start + 1..=segment.len().min(start + MAX_NAME_TOKEN_COUNT) {
+            let Some(name_match) = match_range(start..end) else {
+                continue;
+            };
+            let score = calculate_score(&segment[start..end], name_match) + solutions[end].0;
+            if score > solutions[start].0 {
+                solutions[start] = (
+                    score,
+                    Some(NameSpan {
+                        range: start..end,
+                        name_match,
+                    }),
+                );
+            }
+        }
+    }
+    let mut names: Vec<NameSpan> = Vec::new();
+    for name in solutions.into_iter().filter_map(|(_, name)| name) {
+        if names
+            .last()
+            .is_none_or(|previous| previous.range.end <= name.range.start)
+        {
+            names.push(name);
+        }
+    }
+    names
+}
+
+/// Whether every token outside brackets belongs to one of `names`.
+fn covers_segment(segment: &[Token], names: &[NameSpan]) -> bool {
+    let count_outer_tokens = |tokens: &[Token]| {
+        tokens
+            .iter()
+            .filter(|token| token.bracket_depth == 0)
+            .count()
+    };
+    let covered_count: usize = names
+        .iter()
+        .map(|name| count_outer_tokens(&segment[name.range.clone()]))
+        .sum();
+    !names.is_empty() && covered_count == count_outer_tokens(segment)
 }
 
 fn calculate_score(tokens: &[Token], name_match: NameMatch) -> usize {
