@@ -1,26 +1,6 @@
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-
-async function buildFirstRoutine(phone: Phone) {
-  await phone.pressButton('Build my routine');
-  await phone.pressButton('Continue');
-  await phone.getControl('radio', 'Dry').click();
-  await phone.pressButton('Continue');
-  await phone.getControl('checkbox', 'None of these').click();
-  await phone.pressButton('None known');
-  await phone.pressButton('Continue');
-  await phone.pressButton('Continue');
-  await phone.pressButton('Save routine');
-}
-
-async function checkOffAllSteps({ page }: Phone) {
-  const steps = page.getByRole('checkbox');
-  await expect(steps.first()).toBeVisible();
-  for (const step of await steps.all()) {
-    await step.click();
-    await expect(step).toBeChecked();
-  }
-}
+import { buildBasicRoutine, completeToday } from './support/routines';
 
 /** Logs three short nights with dullness, and the four full nights before them. */
 async function logOneWeek(phone: Phone) {
@@ -39,10 +19,8 @@ test('an empty Personal profile reaches a routine, a streak and an insight', asy
   await phone.pressButton('Continue');
   await expect(phone.getText('Log 7 days to see insights.')).toBeVisible();
 
-  await buildFirstRoutine(phone);
-  await checkOffAllSteps(phone);
-  await phone.pressButton(/(Morning|Evening): 0 of/);
-  await checkOffAllSteps(phone);
+  await buildBasicRoutine(phone);
+  await completeToday(phone);
   await expect(phone.getText('1-day streak')).toBeVisible();
 
   await logOneWeek(phone);
