@@ -32,8 +32,6 @@ export const hairColors = {
   black: '#1E1511',
   brown: '#33231B',
   auburn: '#7A3B22',
-  blond: '#C79A55',
-  silver: '#B9B6B0',
 } as const;
 
 export const lightColors = {

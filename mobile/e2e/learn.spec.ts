@@ -10,8 +10,9 @@ const PERSIST_DELAY_MS = 2000;
 
 /** Returns the text of the lesson's elements that cross the right gutter or clip their content. */
 function findOverflowingTexts(page: Page) {
+  // Spans are measured through their block, since their own box includes a hanging space.
   return page.getByRole('article').evaluate((article) =>
-    [...article.parentElement!.querySelectorAll('div, span, h1, svg, text')]
+    [...article.parentElement!.querySelectorAll('div, h1, svg, text')]
       .filter((element) => !element.closest('[role="progressbar"]'))
       .filter(
         (element) =>

@@ -12,21 +12,11 @@ const hairPaths = {
     'M62 24a22 22 0 0 1 36 0 22 22 0 0 1 27 24 22 22 0 0 1 6 38 21 21 0 0 1-22 32H51a21 21 0 0 1-22-32 22 22 0 0 1 6-38 22 22 0 0 1 27-24z',
 };
 
-const blemishPositions = [
-  [72, 60],
-  [86, 55],
-  [58, 96],
-  [64, 104],
-  [99, 95],
-  [103, 102],
-  [83, 126],
-] as const;
-
 interface FaceFigureProps {
   skinTone?: keyof typeof skinTones;
   hairStyle?: keyof typeof hairPaths;
   hairColor?: keyof typeof hairColors;
-  marks?: 'none' | 'blemishes' | 'redness';
+  marks?: 'none' | 'redness';
 }
 
 /** A head and shoulders in a 160 × 190 box, for use inside an `Svg`. */
@@ -52,8 +42,6 @@ export function FaceFigure({
         <Path d="M75 103q5 3 10 0" strokeWidth={1.6} opacity={0.4} />
       </G>
       <Path d="M69 115q7-5 11-2 4-3 11 2-11 10-22 0z" fill={lips} />
-      {marks === 'blemishes' &&
-        blemishPositions.map(([x, y]) => <Circle key={x} cx={x} cy={y} r={1.6} fill={lips} />)}
       {marks === 'redness' &&
         [60, 100].map((x) => (
           <Ellipse key={x} cx={x} cy={101} rx={9} ry={7} fill={palette.clay} opacity={0.5} />

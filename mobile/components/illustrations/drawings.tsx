@@ -128,17 +128,4 @@ export const drawings = {
       <Sparkle x={36} y={34} />
     </>
   ),
-  permission: (
-    <>
-      <Rect x={88} y={38} width={52} height={30} rx={10} fill={palette.sage} />
-      <Rect x={48} y={52} width={132} height={90} rx={20} fill={palette.green} />
-      <Circle cx={114} cy={97} r={26} fill={palette.teal} stroke={palette.cream} strokeWidth={9} />
-      <Circle cx={107} cy={90} r={6} fill={palette.sky} />
-      <Circle cx={67} cy={71} r={5} fill={palette.peach} />
-      <Stroke d="M168 122v-10a12 12 0 0 1 24 0v10" color={palette.ochre} />
-      <Rect x={158} y={119} width={44} height={36} rx={9} fill={palette.gold} />
-      <Stroke d="M180 132v10" color={palette.forest} />
-      <Sparkle x={198} y={44} />
-    </>
-  ),
 };

@@ -1,4 +1,4 @@
 export { Face } from './Face';
-export { Illustration, type IllustrationName } from './Illustration';
+export { Illustration } from './Illustration';
 export { LogoMark } from './LogoMark';
 export { Waves } from './Waves';

@@ -92,7 +92,7 @@ function DateTimeField({
   );
 }
 
-export interface TimeFieldProps extends FieldProps {
+interface TimeFieldProps extends FieldProps {
   value: string | null;
   onChange: (value: string) => void;
   placeholder?: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
-import { DateField, TimeField, type DateFieldProps, type TimeFieldProps } from './DateField';
+import { DateField, type DateFieldProps } from './DateField';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -59,22 +59,6 @@ export function FormDateField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <DateField
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
-  );
-}
-
-export function FormTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...fieldProps
-}: BoundProps<TimeFieldProps, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TimeField
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

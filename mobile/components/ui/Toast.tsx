@@ -25,7 +25,7 @@ const toastIcons = {
   danger: { name: 'alert-circle', color: 'danger' },
 } as const;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   tone?: keyof typeof toastIcons;
   action?: Action;

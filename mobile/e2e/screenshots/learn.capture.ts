@@ -6,6 +6,9 @@ import { capturePdf, captureScreen } from '../support/capture';
 import { expect } from '../support/fixtures';
 import { chooseAnswer, completeQuiz, launchIntoQuiz, test } from '../support/learn';
 
+const contentUrl = `${API_URL}/content`;
+const headers = { 'Access-Control-Allow-Origin': '*' };
+
 test('courses and lessons', async ({ phone, content }) => {
   const [course] = content.courses;
   await phone.launchApp({ records: { lessonCompletions: buildCompletions(course, 1) } });
@@ -96,8 +99,6 @@ test('personal path', async ({ phone }) => {
 });
 
 test('first download and an unaccredited course', async ({ phone, content }) => {
-  const contentUrl = `${API_URL}/content`;
-  const headers = { 'Access-Control-Allow-Origin': '*' };
   await phone.page.route(contentUrl, () => {});
   await phone.launchApp();
   await phone.openTab('Learn');
@@ -119,4 +120,24 @@ test('first download and an unaccredited course', async ({ phone, content }) => 
   await phone.restartApp();
   await phone.pressButton('Lesson 1 of');
   await captureScreen(phone, 'learn/course-not-accredited');
+});
+
+test('a video that fails, and a lesson that is unpublished', async ({ phone, content }) => {
+  const videoUrl = `${API_URL}/video.mp4`;
+  let lessons = content.lessons.map((lesson) => ({ ...lesson, videoUrl }));
+  await phone.page.route(videoUrl, (route) => route.abort());
+  await phone.page.route(contentUrl, (route) =>
+    route.fulfill({ json: { ...content, lessons }, headers }),
+  );
+  await phone.launchApp();
+  await phone.pressButton('Lesson 1 of');
+  await phone.pressButton('Start course');
+  await expect(phone.getText('video didn’t load')).toBeVisible();
+  await captureScreen(phone, 'learn/lesson-video-error');
+  await phone.setAirplaneMode(true);
+  await captureScreen(phone, 'learn/lesson-video-offline');
+  lessons = [];
+  await phone.setAirplaneMode(false);
+  await expect(phone.getText('No longer available')).toBeVisible();
+  await captureScreen(phone, 'learn/lesson-unpublished');
 });
