@@ -1,11 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withGradleProperties,
+} from 'expo/config-plugins';
 import path from 'node:path';
 
 const APPLICATION_ID = 'app.lamella';
 // Expo loads this file alone, so it cannot import `inverseSurface` from the theme.
 const BRAND_COLOR = '#1F3328';
 const ASYNC_STORAGE_SIZE_MB = 512;
+const ML_KIT_MODELS_KEY = 'com.google.mlkit.vision.DEPENDENCIES';
 
 /** Returns an absolute path, because the dev entry point loads this file from another directory. */
 function getAssetPath(fileName: string): string {
@@ -33,12 +39,31 @@ const withAsyncStorageSize: ConfigPlugin = (config) =>
     return gradleConfig;
   });
 
+/** Has Google Play download the text model at install. Recognition fails until it has arrived. */
+const withTextRecognitionModel: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    const attributes = {
+      'android:name': ML_KIT_MODELS_KEY,
+      'android:value': 'ocr',
+      // The dev client's debug manifest sets the same key.
+      'tools:replace': 'android:value',
+    };
+    AndroidConfig.Manifest.removeMetaDataItemFromMainApplication(application, ML_KIT_MODELS_KEY);
+    application['meta-data'] = [...(application['meta-data'] ?? []), { $: attributes }];
+    return manifestConfig;
+  });
+
 const androidFirebaseFile = readReleaseSetting('GOOGLE_SERVICES_JSON');
 const iosFirebaseFile = readReleaseSetting('GOOGLE_SERVICE_INFO_PLIST');
 // These plugins fail `expo prebuild` without the Firebase files.
-const firebasePlugins =
+const firebasePlugins: ExpoConfig['plugins'] =
   androidFirebaseFile && iosFirebaseFile
-    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    ? [
+        // ML Kit is only a pod. Firebase from SPM would link their shared Google libraries twice.
+        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+        '@react-native-firebase/crashlytics',
+      ]
     : [];
 
 const config: ExpoConfig = {
@@ -68,7 +93,10 @@ const config: ExpoConfig = {
   },
   plugins: [
     ...firebasePlugins,
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    [
+      'expo-build-properties',
+      { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+    ],
     [
       'expo-image-picker',
       {
@@ -87,4 +115,4 @@ const config: ExpoConfig = {
   extra: { apiUrl: readReleaseSetting('EXPO_PUBLIC_API_URL') ?? 'http://127.0.0.1:8080' },
 };
 
-export default withAsyncStorageSize(config);
+export default withTextRecognitionModel(withAsyncStorageSize(config));
