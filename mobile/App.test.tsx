@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 
 import * as toolTile from '@/features/tools/components/ToolTile';
 import { addCalendarDays, getToday } from '@/lib/dates';
@@ -59,6 +60,14 @@ describe('Profile', () => {
     await pressControl('radio', 'Professional');
     await pressButton('Save changes');
     expect(await screen.findByText('Choose your home state.')).toBeOnTheScreen();
+  });
+
+  it('applies the appearance to native pickers and keyboards', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await launchWithProfiles(buildProfile());
+    await pressControl('tab', 'Profile');
+    await pressControl('radio', 'Dark');
+    await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
   });
 
   it('keeps the appearance after a restart', async () => {

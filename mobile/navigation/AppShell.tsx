@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { colorScheme } from 'nativewind';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { ThemeProvider, ToastProvider, useTheme } from '@/components/ui';
@@ -43,6 +44,11 @@ export function AppShell(): ReactElement | null {
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
+
+  // Pickers, keyboards and the share sheet follow the native color scheme, not the theme.
+  useEffect(() => {
+    colorScheme.set(appearance);
+  }, [appearance]);
 
   if (!isReady) return null;
   return (

@@ -1,3 +1,4 @@
+import { NARROW_BACK_SWIPE_OPTIONS } from '@/hooks/useStackOptions';
 import type { Feature } from '@/lib/feature';
 
 import { colorResultCollection } from './schema';
@@ -7,8 +8,7 @@ import { ColorResultScreen } from './screens/ColorResultScreen';
 export const colorFeature = {
   collections: [colorResultCollection],
   screens: {
-    // The back swipe starts only in the gutter, so that it does not take over a drag on the photo.
-    ColorAnalyzer: { screen: ColorAnalyzerScreen, options: { gestureResponseDistance: 20 } },
+    ColorAnalyzer: { screen: ColorAnalyzerScreen, options: NARROW_BACK_SWIPE_OPTIONS },
     ColorResult: ColorResultScreen,
   },
 } satisfies Feature;

@@ -74,6 +74,8 @@ function Tracker({ summary, isCurrentPeriod }: TrackerProps): ReactElement {
       <FlatList
         data={countedEntries}
         contentContainerClassName="px-gutter pb-6 pt-1"
+        // The goal sheet is a descendant, so this list would otherwise consume its first tap.
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View className="gap-4 pb-4">
             <ProgressCard summary={summary} />
