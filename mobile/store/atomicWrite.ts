@@ -4,13 +4,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 import { readValues } from './readValues';
-import { splitIntoChunks } from './splitIntoChunks';
+import { splitByJsonLength } from './splitIntoChunks';
 import type { StorageWrite } from './storageFormat';
 
 /** Holds the journal's chunk count. Written last and removed first. */
 const JOURNAL_KEY = 'journal';
-/** Android cannot read a value above about 2 MB, so the journal is stored in chunks. */
-const WRITES_PER_CHUNK = 50;
 
 const chunkSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
 
@@ -50,9 +48,11 @@ export async function writeAtomically(writes: readonly StorageWrite[]): Promise<
   if (writes.length <= 1) return applyWrites(writes);
 
   const previousValues = await readValues(writes.map(([key]) => key));
-  const chunks = splitIntoChunks(previousValues, WRITES_PER_CHUNK).map(
-    (chunk, index): [string, string] => [getChunkKey(index), JSON.stringify(chunk)],
-  );
+  // Android cannot read a value above about 2 MB.
+  const chunks = splitByJsonLength(previousValues).map((chunk, index): [string, string] => [
+    getChunkKey(index),
+    JSON.stringify(chunk),
+  ]);
   await AsyncStorage.multiSet([...chunks, [JOURNAL_KEY, String(chunks.length)]]);
   await applyWrites(writes);
   await AsyncStorage.multiRemove([JOURNAL_KEY, ...chunks.map(([key]) => key)]);

@@ -1,7 +1,11 @@
 import type { BaseRecord, Collection, RecordReference } from './collection';
 
 export type RecordChange = RecordReference &
-  ({ type: 'put'; record: BaseRecord } | { type: 'patch'; fields: object } | { type: 'delete' });
+  (
+    | { type: 'put'; record: BaseRecord }
+    | { type: 'patch'; fields: object; initialFields?: object }
+    | { type: 'delete' }
+  );
 
 /** Creates or replaces a record. */
 export function putRecord<T extends BaseRecord>(
@@ -11,13 +15,17 @@ export function putRecord<T extends BaseRecord>(
   return { type: 'put', collection: collection.name, id: record.id, record };
 }
 
-/** Sets `fields` on the record as it is at commit time. The commit rejects if it no longer exists. */
+/**
+ * Sets `fields` on the record as it is at commit time. The commit rejects if it no longer exists.
+ * A form passes the `initialFields` that it opened with, so that changes synced since are merged.
+ */
 export function patchRecord<T extends BaseRecord>(
   collection: Collection<T>,
   id: string,
   fields: NoInfer<Partial<Omit<T, 'id'>>>,
+  initialFields?: NoInfer<Partial<Omit<T, 'id'>>>,
 ): RecordChange {
-  return { type: 'patch', collection: collection.name, id, fields };
+  return { type: 'patch', collection: collection.name, id, fields, initialFields };
 }
 
 /** Deletes a record, its descendants and their photo files. */

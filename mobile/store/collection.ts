@@ -12,11 +12,14 @@ export interface RecordReference {
 export interface Collection<T extends BaseRecord = BaseRecord, Field extends string = string> {
   /** Part of every storage key and of the sync protocol: renaming it needs a migration. */
   name: string;
-  schema: z.ZodType<T>;
+  /** Only validates: stored records are used as they are, so a field added later must be optional. */
+  schema: z.ZodType<T, T>;
   /** What users call these records, where the app lists what it will upload or delete. */
   label?: { singular: string; plural: string };
   /** Deleting the returned record deletes this one too. */
   getParent?(record: T): RecordReference | null;
+  /** Sync deletes a record whose parent fails this, such as a photo of a client without consent. */
+  isAllowedByParent?(parent: BaseRecord): boolean;
   /** Notes. When two phones change one, sync keeps both texts. */
   textFields?: readonly Field[];
   /** String arrays that sync merges as sets. */

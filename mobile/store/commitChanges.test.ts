@@ -60,6 +60,20 @@ test('concurrent patches of one record both apply', async () => {
   });
 });
 
+test('a patch with initialFields keeps changes that were stored since', async () => {
+  const { dispatch, getState } = await launchWithJournal();
+  await dispatch(
+    commitChanges([patchRecord(clients, maya.id, { concerns: ['redness'], notes: 'Mask' })]),
+  );
+  await dispatch(
+    commitChanges([patchRecord(clients, maya.id, { concerns: ['dryness'], notes: 'Peel' }, maya)]),
+  );
+  expect(selectRecord(getState(), clients, maya.id)).toMatchObject({
+    concerns: ['redness', 'dryness'],
+    notes: 'Mask\nPeel',
+  });
+});
+
 test('a list keeps its identity when another collection changes', async () => {
   const { dispatch, getState } = await launchWithJournal();
   const previousPhotos = selectRecords(getState(), photos);
@@ -130,6 +144,21 @@ describe('faults', () => {
     ).rejects.toThrow();
     await dispatch(commitChanges([patchRecord(clients, maya.id, { notes: 'Saved later' })]));
     expect((await launchStore()).getState().records.data).toEqual(getState().records.data);
+  });
+
+  test('the journal of large records stays below the 2 MB that Android can read', async () => {
+    const { dispatch } = await launchStore();
+    const putClients = (notes: string) =>
+      Array.from({ length: 50 }, (_, index) =>
+        putRecord(clients, { ...maya, id: `${index}`, notes }),
+      );
+    await dispatch(commitChanges(putClients('a'.repeat(45_000))));
+    jest.mocked(AsyncStorage.multiSet).mockClear();
+    await dispatch(commitChanges(putClients('')));
+    const byteCounts = jest
+      .mocked(AsyncStorage.multiSet)
+      .mock.calls.flatMap(([pairs]) => pairs.map(([, value]) => Buffer.byteLength(value)));
+    expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
   });
 
   // Two journal keys, four record keys, then the journal's removal.

@@ -3,8 +3,10 @@ import isEqual from 'fast-deep-equal';
 import type { RecordChange } from './changes';
 import { formatReference, type BaseRecord, type Collection } from './collection';
 import type { AppThunk } from './createStore';
+import { mergeRecords } from './mergeRecords';
 import { getEntry } from './recordTables';
 import type { RecordEntry } from './storageFormat';
+import { restoreUnknownFields } from './unknownFields';
 import { editEntry, writeEntries } from './writeEntries';
 
 function validateRecord(collection: Collection, candidate: unknown): BaseRecord {
@@ -24,10 +26,13 @@ function applyChange(
   switch (change.type) {
     case 'put':
       return validateRecord(collection, change.record);
-    case 'patch':
+    case 'patch': {
       if (current === null)
         throw new Error(`Patched record does not exist: collection=${collection.name}`);
-      return validateRecord(collection, { ...current, ...change.fields });
+      const base = { ...current, ...change.initialFields };
+      const edited = { ...base, ...change.fields };
+      return validateRecord(collection, mergeRecords(collection, { base }, edited, current));
+    }
     case 'delete':
       return null;
   }
@@ -52,7 +57,9 @@ export function commitChanges(
               `Collection is not registered with createStore: name=${change.collection}`,
             );
           const entry = edits.get(formatReference(change)) ?? getEntry(state.entries, change);
-          const data = applyChange(collection, entry.data, change);
+          const edited = applyChange(collection, entry.data, change);
+          const data =
+            edited && entry.data ? restoreUnknownFields(collection, entry.data, edited) : edited;
           if (!isEqual(data, entry.data))
             edits.set(formatReference(change), editEntry(entry, data));
         }

@@ -31,14 +31,16 @@ export { formatReference, getField, type CollectionRegistry } from './collection
 export { credentialsChanged, suspensionChanged, type Credentials } from './credentialsSlice';
 export { sweepOrphanPhotos } from './orphanPhotos';
 export { eraseActiveOwner } from './eraseActiveOwner';
+export { mergeRecords, mergeTexts } from './mergeRecords';
 export { readRecordOfEachOwner, switchOwner } from './owners';
 export { collectPhotoPaths, getEntryPhotoPath, photoDeletions } from './photoReferences';
 export type { RecordsState } from './recordsReducer';
 export { getEntry, listEntries } from './recordTables';
 export { selectCredentials } from './selectors';
-export { splitIntoChunks } from './splitIntoChunks';
+export { splitByJsonLength, splitIntoChunks } from './splitIntoChunks';
 export { parseRecordData, type PendingChange, type RecordEntry } from './storageFormat';
 export {
+  missingPhotosFound,
   pullCompleted,
   recordsReceived,
   syncRequested,
@@ -46,4 +48,10 @@ export {
   type SyncState,
   type SyncTaskName,
 } from './syncSlice';
-export { deleteUnreferencedPhotos, editEntry, planPut, writeEntries } from './writeEntries';
+export {
+  deleteUnreferencedPhotos,
+  editEntry,
+  mayExistOnServer,
+  planPut,
+  writeEntries,
+} from './writeEntries';

@@ -85,7 +85,10 @@ export function serializeEntry(ownerId: string, entry: RecordEntry): StorageWrit
   return [getRecordKey(ownerId, entry), isEmptyEntry(entry) ? null : serializeEnvelope(entry)];
 }
 
-/** Returns `undefined` unless `data` is a tombstone or a valid record with the given `id`. */
+/**
+ * Returns `data` if it is a tombstone or a valid record with the given `id`, otherwise `undefined`.
+ * The schema's output would lack the fields that a newer app version added.
+ */
 export function parseRecordData(
   collection: Collection,
   id: string,
@@ -93,7 +96,7 @@ export function parseRecordData(
 ): BaseRecord | null | undefined {
   if (data === null) return null;
   const record = collection.schema.safeParse(data).data;
-  return record?.id === id ? record : undefined;
+  return record?.id === id ? (data as BaseRecord) : undefined;
 }
 
 /** Returns `null` if `value` is corrupt or fails the collection's schema. */

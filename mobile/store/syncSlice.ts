@@ -24,6 +24,8 @@ export interface SyncState {
   receivedRecordCount: number;
   /** True once this launch has received all of the account's records. */
   hasPulled: boolean;
+  /** Pending photos whose file is not on this phone, so that only another phone can upload them. */
+  missingPhotoPaths: string[];
   tasks: Record<SyncTaskName, SyncTaskState>;
 }
 
@@ -32,6 +34,7 @@ const initialState: SyncState = {
   request: {},
   receivedRecordCount: 0,
   hasPulled: false,
+  missingPhotoPaths: [],
   tasks: { records: idleTask, photos: idleTask },
 };
 
@@ -48,6 +51,9 @@ export const syncSlice = createSlice({
     pullCompleted(state): void {
       state.hasPulled = true;
     },
+    missingPhotosFound(state, action: PayloadAction<string[]>): void {
+      state.missingPhotoPaths = action.payload;
+    },
     syncTaskChanged(
       state,
       action: PayloadAction<{ name: SyncTaskName } & Partial<SyncTaskState>>,
@@ -59,4 +65,10 @@ export const syncSlice = createSlice({
   extraReducers: (builder) => builder.addCase(credentialsChanged, () => initialState),
 });
 
-export const { syncRequested, pullCompleted, recordsReceived, syncTaskChanged } = syncSlice.actions;
+export const {
+  syncRequested,
+  pullCompleted,
+  recordsReceived,
+  missingPhotosFound,
+  syncTaskChanged,
+} = syncSlice.actions;

@@ -15,7 +15,7 @@ import { entriesWritten, recordsReducer, type RecordsState } from './recordsRedu
 import { getEntry } from './recordTables';
 import { GUEST_OWNER_ID, serializeEntry, type RecordEntry } from './storageFormat';
 
-function mayExistOnServer(entry: RecordEntry): boolean {
+export function mayExistOnServer(entry: RecordEntry): boolean {
   return entry.version > 0 || entry.pending?.sent !== undefined;
 }
 

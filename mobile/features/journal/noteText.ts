@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { mergeTexts } from '@/features/sync';
+import { mergeTexts } from '@/store';
 
 const MAX_NOTE_LENGTH = 10_000;
 

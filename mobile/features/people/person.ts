@@ -44,8 +44,12 @@ export function getPersonParent(personId: string): RecordReference | null {
   return personId === ME_ID ? null : { collection: clientCollection.name, id: personId };
 }
 
-export function patchSkinProfile(personId: string, fields: Partial<SkinProfile>): RecordChange {
+export function patchSkinProfile(
+  personId: string,
+  fields: Partial<SkinProfile>,
+  initialFields?: Partial<SkinProfile>,
+): RecordChange {
   return personId === ME_ID
-    ? patchRecord(profileCollection, ME_ID, fields)
-    : patchRecord(clientCollection, personId, fields);
+    ? patchRecord(profileCollection, ME_ID, fields, initialFields)
+    : patchRecord(clientCollection, personId, fields, initialFields);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getPersonParent } from '@/features/people';
+import { type Client, getPersonParent } from '@/features/people';
 import { timestampSchema } from '@/lib/dates';
 import { photoPathSchema } from '@/lib/photoFiles';
 import { defineCollection } from '@/store';
@@ -23,6 +23,7 @@ export const photoCollection = defineCollection({
   schema: photoSchema,
   label: { singular: 'photo', plural: 'photos' },
   getParent: (photo) => getPersonParent(photo.clientId),
+  isAllowedByParent: (client: Client) => client.photoConsentDate !== null,
   textFields: ['note'],
   photoFields: { uri: 'uri', remoteKey: 'remoteKey' },
 });

@@ -55,9 +55,10 @@ export function updateRoutine(
   saved: Routine,
   edited: Routine,
   history: RoutineHistory,
+  initialFields?: Partial<Routine>,
 ): RecordChange[] {
   const fields = pickChangedFields(saved, edited);
-  const patch = patchRecord(routineCollection, saved.id, fields);
+  const patch = patchRecord(routineCollection, saved.id, fields, initialFields);
   return 'steps' in fields || 'isPaused' in fields
     ? [...archiveSchedule(saved, history), patch]
     : [patch];

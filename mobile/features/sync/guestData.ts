@@ -1,6 +1,7 @@
 import {
   editEntry,
   getEntry,
+  mergeRecords,
   planPut,
   type CollectionRegistry,
   type RecordEntry,
@@ -8,7 +9,6 @@ import {
 } from '@/store';
 
 import { backupSettings, DEVICE_RECORD_ID } from './collections';
-import { mergeRecords } from './records/mergeRecords';
 
 /**
  * Returns the entries that add a guest's records to `account`, with its backup setting. Guest data

@@ -8,5 +8,4 @@ export { useDownloadPhoto } from './hooks/useDownloadPhoto';
 export { useSaveBackupSetting } from './hooks/useSaveBackupSetting';
 export { countPendingWork, hasPendingWork, type PendingWork } from './pendingWork';
 export { downloadPhoto } from './photos/downloadPhoto';
-export { mergeTexts } from './records/mergeRecords';
 export { createRequestConfig, formatAuthorization } from './syncContext';

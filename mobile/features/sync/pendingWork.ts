@@ -11,11 +11,16 @@ export interface PendingWork {
 }
 
 export function countPendingWork(): AppThunk<PendingWork> {
-  return (_dispatch, getState, { collections }) => ({
-    changeCount: listPendingEntries(getState(), collections).length,
-    photoCount: listPendingPhotos(getState(), collections).length,
-    photoDeletionCount: selectRecords(getState(), photoDeletions).length,
-  });
+  return (_dispatch, getState, { collections }) => {
+    const state = getState();
+    const missingPaths = new Set(state.sync.missingPhotoPaths);
+    const photos = listPendingPhotos(state, collections);
+    return {
+      changeCount: listPendingEntries(state, collections).length,
+      photoCount: photos.filter(({ path }) => !missingPaths.has(path)).length,
+      photoDeletionCount: selectRecords(state, photoDeletions).length,
+    };
+  };
 }
 
 export function hasPendingWork({

@@ -55,7 +55,9 @@ export function subscribeToServerEvents(
   openSocket();
   return () => {
     clearTimeout(timer);
-    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.onmessage = socket.onclose = null;
+    // Android ignores `close` on a socket that is still connecting.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 }

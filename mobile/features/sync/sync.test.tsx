@@ -2,10 +2,11 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClient, buildPhoto } from '@/test/builders/people';
+import type { FakeAccount } from '@/test/FakeAccount';
 import { buildErrorResponse, UNREACHABLE, type FakeResponse } from '@/test/FakeServer';
 import { createFakeServices } from '@/test/fakeServices';
 import { FakeWebSocket } from '@/test/FakeWebSocket';
-import { pressButton } from '@/test/interactions';
+import { pressButton, pressControl } from '@/test/interactions';
 import { openScreen, readStoredRecords, setOnline } from '@/test/renderApp';
 import { renderSignedInApp } from '@/test/signIn';
 
@@ -66,6 +67,39 @@ describe('live updates', () => {
     backend.sessions.clear();
     await act(() => getSocket().close(4401));
     expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+  });
+});
+
+describe('a client changed on another phone', () => {
+  const client = buildClient({ contraindications: null });
+
+  async function receiveClient(account: FakeAccount, fields: Partial<typeof client>) {
+    account.setRecord('clients', client.id, { ...client, ...fields });
+    await act(() => getSocket().receiveMessage({ type: 'records_changed' }));
+    await waitFor(async () => expect(await readStoredRecords('clients')).toMatchObject([fields]));
+  }
+
+  test.each([
+    ['ClientForm', { clientId: client.id }, 'Save client'],
+    ['SkinProfile', { personId: client.id }, 'Save changes'],
+  ])('keeps a contraindication that arrives while %s is open', async (route, params, saveLabel) => {
+    const { account } = await renderSignedInApp({ records: { clients: [client] } });
+    await openScreen(route, params);
+    await pressControl('checkbox', 'Aspirin allergy');
+    await receiveClient(account, { contraindications: ['pregnant_or_nursing'] });
+    await pressButton(saveLabel);
+    await waitFor(async () =>
+      expect(await readStoredRecords('clients')).toMatchObject([
+        { contraindications: ['pregnant_or_nursing', 'aspirin_allergy'] },
+      ]),
+    );
+  });
+
+  test('loses this phone’s photos when their consent is withdrawn', async () => {
+    const photos = [buildPhoto({ clientId: client.id })];
+    const { account } = await renderSignedInApp({ records: { clients: [client], photos } });
+    await receiveClient(account, { photoConsentDate: null });
+    await waitFor(async () => expect(await readStoredRecords('photos')).toEqual([]));
   });
 });
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useToast } from '@/components/ui';
 import { selectIsBackupEnabled } from '@/features/sync';
@@ -36,6 +37,8 @@ export function SignInScreen(): ReactElement {
   }
 
   async function submitEmail(email: string): Promise<void> {
+    // The next step's KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     const isAlreadySent = email === sentCode.email && Date.now() < sentCode.resendAtMs;
     if (!isAlreadySent) {
       await sendCode(email).catch((error: unknown) => {

@@ -15,7 +15,6 @@ import {
 import { EMPTY_SKIN_PROFILE, skinProfileSchema } from '@/features/profile';
 import { useCommit } from '@/hooks/useCommit';
 import { useSaveAndLeave } from '@/hooks/useSaveAndLeave';
-import { pickChangedFields } from '@/lib/changedFields';
 import { calendarDateSchema, getTimestamp } from '@/lib/dates';
 import { createId } from '@/lib/ids';
 import { patchRecord, putRecord, useAppDispatch, useRecord } from '@/store';
@@ -78,11 +77,7 @@ function ClientForm({ client }: { client: Client | undefined }): ReactElement {
       );
     }
     return commit(
-      patchRecord(
-        clientCollection,
-        clientId,
-        pickChangedFields(toClientFields(initialValues), fields),
-      ),
+      patchRecord(clientCollection, clientId, fields, toClientFields(initialValues)),
       ...(isWithdrawal(values) ? dispatch(planConsentWithdrawal(clientId)) : []),
     );
   }

@@ -17,7 +17,7 @@ function SkinProfileForm({ person }: { person: Person }): ReactElement {
   const [values, setValues] = useState(initialValues);
   const changedFields = pickChangedFields(initialValues, values);
   const { save, isSaving, guardRef } = useSaveAndLeave(() =>
-    commit(patchSkinProfile(person.id, changedFields)),
+    commit(patchSkinProfile(person.id, changedFields, initialValues)),
   );
 
   return (

@@ -34,6 +34,7 @@ import { RoutineNotices } from '../components/RoutineSettings';
 import { StepEditor } from '../components/StepEditor';
 import { StepOptions } from '../components/StepOptions';
 import { WarningList, WarningSummary } from '../components/WarningList';
+import { useEdits } from '../hooks/useEdits';
 import { useWarnings } from '../hooks/useWarnings';
 import { createRoutine } from '../records';
 import { findPageError, listPages, type Page, pageTexts } from '../rules/builderPages';
@@ -49,7 +50,7 @@ function RoutineBuilder({ person }: { person: Person }): ReactElement {
   const [pages] = useState(() => listPages(person));
   const [pageIndex, setPageIndex] = useState(0);
   const [isErrorVisible, setIsErrorVisible] = useState(false);
-  const [answers, setAnswers] = useState<Partial<SkinProfile>>({});
+  const { edits: answers, setEdits: setAnswers, initialFields } = useEdits<SkinProfile>(person);
   const [edits, setEdits] = useState<Partial<Routine>>({});
 
   const profile = useMemo(() => ({ ...person, ...answers }), [answers, person]);
@@ -60,7 +61,7 @@ function RoutineBuilder({ person }: { person: Person }): ReactElement {
   const warnings = useWarnings(routine, profile);
   const { save, isSaving, guardRef } = useSaveAndLeave(async () => {
     const isSaved = await commit(
-      patchSkinProfile(person.id, answers),
+      patchSkinProfile(person.id, answers, initialFields),
       putRecord(routineCollection, routine),
     );
     if (isSaved) showToast({ message: 'Routine saved' });

@@ -39,6 +39,7 @@ import { formatTimestamp, getToday } from '@/lib/dates';
 import { buildOptions } from '@/lib/options';
 import { useServices } from '@/services';
 
+import { useEdits } from '../hooks/useEdits';
 import { type DraftRequest, requestDraft } from '../requestDraft';
 import { answeredProfileSchema } from '../rules/answers';
 import type { RoutineParams } from './RoutineScreen';
@@ -50,7 +51,7 @@ function GeneratorForm({ person, routineId }: { person: Person; routineId: strin
   const isOnline = useIsOnline();
   const analysis = useLatestAnalysis(person.id);
   const guardRef = useRef<DiscardGuardHandle>(null);
-  const [edits, setEdits] = useState<Partial<SkinProfile>>({});
+  const { edits, setEdits, initialFields } = useEdits<SkinProfile>(person);
   const [isAnalysisUsed, setIsAnalysisUsed] = useState(true);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
@@ -63,8 +64,9 @@ function GeneratorForm({ person, routineId }: { person: Person; routineId: strin
     mutationFn: (body: DraftRequest) => requestDraft(api, body, getToday()),
   });
   const generation = usePremiumAction(async () => {
-    if (!answers.success || (isDirty && !(await commit(patchSkinProfile(person.id, edits)))))
-      return;
+    if (!answers.success) return;
+    if (isDirty && !(await commit(patchSkinProfile(person.id, edits, initialFields)))) return;
+    setEdits({});
     const scores = analysis && {
       congestion: analysis.congestion,
       photodamage: analysis.photodamage,

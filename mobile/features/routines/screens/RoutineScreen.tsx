@@ -28,6 +28,7 @@ import { StepEditor } from '../components/StepEditor';
 import { StepOptions } from '../components/StepOptions';
 import { WarningList, WarningSummary } from '../components/WarningList';
 import { buildHomeCareDocument } from '../homeCareDocument';
+import { useEdits } from '../hooks/useEdits';
 import { useRoutineHistory } from '../hooks/useRoutines';
 import { useWarnings } from '../hooks/useWarnings';
 import { createRoutine, deleteRoutine, getDefaultName, updateRoutine } from '../records';
@@ -62,11 +63,11 @@ function RoutineEditor({
   const history = useRoutineHistory();
   const { today } = history;
   const authorName = useProfile().name;
-  const [edits, setEdits] = useState<Partial<Routine>>(draft ?? {});
+  const original = saved ?? createRoutine(routineId, person, today);
+  const { edits, setEdits, initialFields } = useEdits(original, draft);
   // The list's key, so that a new draft is shown from its top.
   const [appliedDraftCount, setAppliedDraftCount] = useState(0);
 
-  const original = saved ?? createRoutine(routineId, person, today);
   const formValues = { ...original, ...edits };
   const routine = { ...formValues, name: formValues.name.trim() || getDefaultName(person) };
   const warnings = useWarnings(routine, person);
@@ -96,7 +97,7 @@ function RoutineEditor({
 
   function saveRoutine(): void {
     const changes = saved
-      ? updateRoutine(saved, routine, history)
+      ? updateRoutine(saved, routine, history, initialFields)
       : [putRecord(routineCollection, routine)];
     if (routine.steps.length > 0) void save({ changes, message: 'Routine saved' });
     else showToast({ message: 'Add at least one step.', tone: 'info' });

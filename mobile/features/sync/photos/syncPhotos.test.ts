@@ -3,6 +3,7 @@ import { buildErrorResponse } from '@/test/FakeServer';
 import { launchPhones, syncInOrder } from '@/test/SyncedPhone';
 import { clients, createPhoto, maya, photos } from '@/test/testStore';
 
+import { countPendingWork } from '../pendingWork';
 import { downloadPhoto } from './downloadPhoto';
 
 /** The records are on the server and the files are waiting. */
@@ -63,6 +64,25 @@ describe('upload', () => {
     await phone.syncPhotos();
     await phone.syncPhotos();
     expect(account.photos.get(phone.listRecords(photos)[0]!.remoteKey!)).toEqual(expectedBytes);
+  });
+});
+
+describe('a photo that a lost phone never uploaded', () => {
+  test('does not count as waiting on the new phone', async () => {
+    const { tablet } = await launchWithPhotos('a');
+    await tablet.syncPhotos();
+    expect(tablet.store.dispatch(countPendingWork()).photoCount).toBe(0);
+  });
+
+  test('uploads from a copy that the new phone imported before its first sync', async () => {
+    const { account, phone } = await launchPhones();
+    const importedPhoto = { ...(await createPhoto(phone.services, 'imported')), id: 'a' };
+    const expectedBytes = await phone.services.fileStorage.readBytes(importedPhoto.uri);
+    account.setRecord('photos', 'a', { ...importedPhoto, uri: 'photos/a.jpg' });
+    await phone.commitChanges(putRecord(clients, maya), putRecord(photos, importedPhoto));
+    await phone.syncRecords();
+    await phone.syncPhotos();
+    expect(account.photos.get('a')).toEqual(expectedBytes);
   });
 });
 

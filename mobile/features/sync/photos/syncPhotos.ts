@@ -9,6 +9,7 @@ import {
   editEntry,
   getEntry,
   getEntryPhotoPath,
+  missingPhotosFound,
   photoDeletions,
   selectRecords,
   writeEntries,
@@ -66,11 +67,12 @@ function assignNewKey(context: SyncContext, photo: PendingPhoto): AppThunk<Promi
   };
 }
 
-function uploadPhoto(context: SyncContext, photo: PendingPhoto): AppThunk<Promise<void>> {
+function uploadPhoto(
+  context: SyncContext,
+  photo: PendingPhoto,
+  uri: string,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, services: { fileStorage } }) => {
-    const uri = await fileStorage.getUri(photo.path);
-    // Without a file here, the photo was deleted or is another phone's to upload.
-    if (uri === null) return;
     const key = getPhotoKey(photo.path);
     try {
       await api.put(
@@ -92,7 +94,7 @@ function uploadPhoto(context: SyncContext, photo: PendingPhoto): AppThunk<Promis
  * no deletion overtakes an upload. Returns a message for each refused photo.
  */
 export function syncPhotos(context: SyncContext): AppThunk<Promise<string[]>> {
-  return async (dispatch, getState, { collections }) => {
+  return async (dispatch, getState, { collections, services: { fileStorage } }) => {
     await dispatch(deleteRemotePhotos(context));
 
     const { uploadFailureCounts, uploadRefusals } = context;
@@ -104,16 +106,20 @@ export function syncPhotos(context: SyncContext): AppThunk<Promise<string[]>> {
       .sort((first, second) => getFailureCount(first) - getFailureCount(second));
 
     const errors: unknown[] = [];
+    const missingPaths: string[] = [];
     for (const photo of photos.filter(({ path }) => !uploadRefusals.has(path))) {
       if (errors.length === MAX_FAILURE_COUNT || !selectIsBackupEnabled(getState())) break;
       try {
-        await dispatch(uploadPhoto(context, photo));
+        const uri = await fileStorage.getUri(photo.path);
+        if (uri === null) missingPaths.push(photo.path);
+        else await dispatch(uploadPhoto(context, photo, uri));
       } catch (error) {
         uploadFailureCounts.set(photo.path, getFailureCount(photo) + 1);
         if (isRefusal(error)) uploadRefusals.set(photo.path, error.message);
         else errors.push(error);
       }
     }
+    dispatch(missingPhotosFound(missingPaths));
     if (errors.length > 0) throw errors[0];
     return photos.flatMap(({ path }) => uploadRefusals.get(path) ?? []);
   };

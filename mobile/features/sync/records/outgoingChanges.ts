@@ -11,6 +11,7 @@ import {
 } from '@/store';
 
 import { selectIsBackupEnabled } from '../collections';
+import { findDisallowingParent } from './disallowedRecords';
 
 export function getParent(
   collections: CollectionRegistry,
@@ -44,7 +45,10 @@ export function listOutgoingEntries(
     const parent = getParent(collections, entry);
     return parent ? 1 + getDepth(getEntry(state.records.entries, parent)) : 0;
   }
-  const writes = pendingEntries.filter((entry) => entry.data !== null);
+  // Another phone would delete a record that reached the server before the change that allows it.
+  const writes = pendingEntries.filter(
+    (entry) => entry.data !== null && !findDisallowingParent(collections, state.records, entry),
+  );
   return [...writes.sort((first, second) => getDepth(first) - getDepth(second)), ...deletions];
 }
 

@@ -12,6 +12,7 @@ import {
 } from '@/store';
 
 import { selectCheckpoint, syncCheckpoints } from '../collections';
+import { copyImportedPhotos } from '../photos/copyImportedPhotos';
 import type { SyncContext } from '../syncContext';
 import { reconcileEntry } from './reconcile';
 
@@ -82,6 +83,7 @@ export function pullRecords(context: SyncContext): AppThunk<Promise<void>> {
     do {
       // Each write copies its tables, so writes double in size to keep a restore linear.
       page = await dispatch(fetchPages(context, cursor, storedCount));
+      await dispatch(copyImportedPhotos(page.changes));
       if (page.changes.length > 0) await dispatch(storePage(context, page));
       storedCount += page.changes.length;
       cursor = context.cursor = page.cursor;

@@ -3,6 +3,7 @@ import {
   formatReference,
   getEntry,
   parseRecordData,
+  splitByJsonLength,
   splitIntoChunks,
   writeEntries,
   type AppThunk,
@@ -42,6 +43,8 @@ function applyResult(
   if (status === 'rejected' || !collection || data === undefined) return null;
 
   const remote = { version, data };
+  // A server that was restored from a backup holds an ancestor of this record.
+  if (version < entry.version) return rebaseEntry(entry, remote);
   const wasRecreated = sentEntry.data === null && entry.data === null;
   const parent = getParent(collections, entry);
   const isOrphan =
@@ -114,11 +117,12 @@ function sendEntries(
 /** Sends records in batches and adds those refused to `rejections`. A conflict is merged and stays pending. */
 export function pushRecords(
   context: SyncContext,
-  references: readonly RecordReference[],
+  entries: readonly RecordEntry[],
   rejections: Rejections,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { collections }) => {
-    for (const batch of splitIntoChunks(references, BATCH_SIZE)) {
+    // A phone can see the early 413 for an oversized body as a dropped connection.
+    for (const batch of splitIntoChunks(entries, BATCH_SIZE).flatMap(splitByJsonLength)) {
       const sentEntries = await dispatch(markAsSent(context, batch));
       const results = await dispatch(sendEntries(context, sentEntries));
       const sentByReference = new Map(sentEntries.map((entry) => [formatReference(entry), entry]));

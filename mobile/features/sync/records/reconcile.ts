@@ -1,8 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
-import type { BaseRecord, Collection, PendingChange, RecordEntry } from '@/store';
-
-import { mergeRecords } from './mergeRecords';
+import {
+  mergeRecords,
+  type BaseRecord,
+  type Collection,
+  type PendingChange,
+  type RecordEntry,
+} from '@/store';
 
 export interface RemoteRecord {
   version: number;

@@ -46,6 +46,22 @@ test('more records than one batch holds all upload', async () => {
   expect(account.listRecords('clients')).toHaveLength(450);
 });
 
+test('large records upload in requests below the server’s 1 MB limit', async () => {
+  const { account, phone } = await launchPhones();
+  const notes = '肌'.repeat(20_000);
+  await phone.commitChanges(
+    ...Array.from({ length: 30 }, (_, index) =>
+      putRecord(clients, { ...maya, id: `${index}`, notes }),
+    ),
+  );
+  await phone.syncRecords();
+  const byteCounts = phone.services.server
+    .getRequests('POST /sync')
+    .map(({ body }) => Buffer.byteLength(JSON.stringify(body)));
+  expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+  expect(account.listRecords('clients')).toHaveLength(30);
+});
+
 test('a restore of several pages brings every record', async () => {
   const { account, phone } = await launchPhones();
   for (let index = 0; index < 8_100; index += 1)
@@ -175,6 +191,20 @@ describe('faults', () => {
     await expect(runWithFailingStorage(0, () => phone.syncRecords())).rejects.toThrow();
     await phone.syncRecords();
     expect(phone.listRecords(clients)).toEqual([maya]);
+  });
+
+  test('a server restored from an older backup reverts no field of an edited record', async () => {
+    const { phone } = await launchPhonesWithClient();
+    await phone.commitChanges(patchRecord(clients, maya.id, { notes: 'Dry' }));
+    await phone.syncRecords();
+    await phone.commitChanges(patchRecord(clients, maya.id, { name: 'Maya R.' }));
+    const olderRecord = { collection: 'clients', id: maya.id, version: 1, data: maya };
+    phone.interceptOnce('POST /sync', () => {
+      phone.interceptOnce('GET /sync', () => UNREACHABLE);
+      return { data: { results: [{ ...olderRecord, status: 'conflict' }] } };
+    });
+    await expect(phone.syncRecords()).rejects.toThrow('Needs a connection');
+    expect(phone.listRecords(clients)).toEqual([{ ...maya, name: 'Maya R.', notes: 'Dry' }]);
   });
 
   test('a corrupt stored record is restored from the server', async () => {

@@ -1,6 +1,7 @@
 import { formatReference, type AppThunk, type RecordEntry } from '@/store';
 
 import type { SyncContext } from '../syncContext';
+import { deleteDisallowedRecords } from './disallowedRecords';
 import { listOutgoingEntries } from './outgoingChanges';
 import { pullRecords } from './pullRecords';
 import { OUTDATED_APP_MESSAGE, pushRecords, type Rejections } from './pushRecords';
@@ -19,6 +20,7 @@ export function syncRecords(context: SyncContext): AppThunk<Promise<string[]>> {
     for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
       await dispatch(pullRecords(context));
       await dispatch(pushRecords(context, listRemainingEntries(), rejections));
+      await dispatch(deleteDisallowedRecords(context));
       if (listRemainingEntries().length === 0) {
         return [
           ...rejections.values(),

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { z } from 'zod';
 
-import { defineCollection } from '@/store';
 import { clients, maya } from '@/test/testStore';
 
+import { defineCollection } from './collection';
 import { mergeRecords, mergeTexts } from './mergeRecords';
 
 type Fields = Partial<typeof maya>;
@@ -51,6 +51,28 @@ test('a set keeps the additions and removals of both', () => {
     { concerns: ['a', 'c', 'e'] },
   );
   expect(merged).toMatchObject({ concerns: ['c', 'e', 'd'] });
+});
+
+describe('a set in which null is unanswered and [] is none', () => {
+  const people = defineCollection({
+    name: 'people',
+    schema: z.object({ id: z.string(), answers: z.array(z.string()).nullable() }),
+    setFields: ['answers'],
+  });
+  const buildPerson = (answers: string[] | null) => ({ id: 'me', answers });
+
+  test.each([
+    { base: undefined, local: null, remote: [], expected: [] },
+    { base: undefined, local: [], remote: ['a'], expected: ['a'] },
+    { base: null, local: [], remote: ['a'], expected: ['a'] },
+    { base: ['a'], local: null, remote: ['a', 'b'], expected: ['b'] },
+    { base: ['a', 'b'], local: ['a'], remote: ['b'], expected: null },
+  ])('$local and $remote on $base give $expected', ({ base, local, remote, expected }) => {
+    const pending = { base: base === undefined ? null : buildPerson(base) };
+    expect(mergeRecords(people, pending, buildPerson(local), buildPerson(remote))).toEqual(
+      buildPerson(expected),
+    );
+  });
 });
 
 test('a note that both extended has its old lines once', () => {

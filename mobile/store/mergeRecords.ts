@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
-import type { BaseRecord, Collection, PendingChange } from '@/store';
-
-type Fields = Partial<Record<string, unknown>>;
+import type { BaseRecord, Collection } from './collection';
+import { findItem, isItemList, isObject, type Fields } from './fields';
+import { parseRecordData, type PendingChange } from './storageFormat';
 
 /** A value's common ancestor (`undefined` if there is none), this phone's value and the server's. */
 interface Versions<T> {
@@ -11,17 +11,7 @@ interface Versions<T> {
   remote: T;
 }
 
-type MergeRules = Pick<Collection, 'textFields' | 'setFields'>;
-
-function isObject(value: unknown): value is Fields {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-function isItemList(value: unknown): value is BaseRecord[] {
-  return (
-    Array.isArray(value) && value.every((item) => isObject(item) && typeof item.id === 'string')
-  );
-}
+type FieldKind = 'text' | 'set' | 'nullableSet' | 'other';
 
 function isBlank(value: unknown): boolean {
   return value === undefined || value === null || value === '' || isEqual(value, []);
@@ -68,24 +58,36 @@ function mergeItemLists({ base = [], local, remote }: Versions<readonly BaseReco
     ? mergeSets({ base: baseIds, local: remoteIds, remote: localIds })
     : mergeSets({ base: baseIds, local: localIds, remote: remoteIds });
 
-  return ids.map((id) => {
-    const hasId = (item: BaseRecord): boolean => item.id === id;
-    return mergeValues({
-      base: base.find(hasId),
-      local: local.find(hasId),
-      remote: remote.find(hasId),
-    });
-  });
+  return ids.map((id) =>
+    mergeValues({
+      base: findItem(base, id),
+      local: findItem(local, id),
+      remote: findItem(remote, id),
+    }),
+  );
 }
 
-function mergeValues({ base, local, remote }: Versions<unknown>, kind?: 'text' | 'set'): unknown {
+/** In a nullable set, `null` is unanswered and `[]` is "none", which a merge never answers itself. */
+function mergeSetField(
+  { base, local, remote }: Versions<unknown>,
+  kind: FieldKind,
+): unknown[] | null {
+  const listItems = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+  const items = mergeSets({
+    base: listItems(base),
+    local: listItems(local),
+    remote: listItems(remote),
+  });
+  const isAnswered = items.length > 0 || isEqual(local, []) || isEqual(remote, []);
+  return kind === 'nullableSet' && !isAnswered ? null : items;
+}
+
+function mergeValues({ base, local, remote }: Versions<unknown>, kind?: FieldKind): unknown {
   if (isEqual(local, base) || isEqual(local, remote)) return remote;
   if (isEqual(remote, base)) return local;
 
   if (kind === 'text') return mergeTexts(String(local ?? ''), String(remote ?? ''));
-  if (kind === 'set' && Array.isArray(local) && Array.isArray(remote)) {
-    return mergeSets<unknown>({ base: Array.isArray(base) ? base : undefined, local, remote });
-  }
+  if (kind === 'set' || kind === 'nullableSet') return mergeSetField({ base, local, remote }, kind);
   if (isItemList(local) && isItemList(remote)) {
     return mergeItemLists({ base: isItemList(base) ? base : undefined, local, remote });
   }
@@ -95,16 +97,20 @@ function mergeValues({ base, local, remote }: Versions<unknown>, kind?: 'text' |
   return base === undefined && !isBlank(remote) ? remote : local;
 }
 
-function getFieldKind(rules: MergeRules, field: string): 'text' | 'set' | undefined {
-  if (rules.textFields?.includes(field)) return 'text';
-  return rules.setFields?.includes(field) ? 'set' : undefined;
+function getFieldKind(collection: Collection, record: BaseRecord, field: string): FieldKind {
+  if (collection.textFields?.includes(field)) return 'text';
+  if (!collection.setFields?.includes(field)) return 'other';
+  return collection.schema.safeParse({ ...record, [field]: null }).success ? 'nullableSet' : 'set';
 }
 
-function mergeFields({ base, local, remote }: Versions<Fields>, rules: MergeRules = {}): Fields {
+function mergeFields(
+  { base, local, remote }: Versions<Fields>,
+  getKind?: (field: string) => FieldKind,
+): Fields {
   const merged: Fields = {};
   for (const field of Object.keys({ ...remote, ...local })) {
     const versions = { base: base?.[field], local: local[field], remote: remote[field] };
-    const value = mergeValues(versions, getFieldKind(rules, field));
+    const value = mergeValues(versions, getKind?.(field));
     if (value !== undefined) merged[field] = value;
   }
   return merged;
@@ -129,6 +135,8 @@ export function mergeRecords(
   remote: BaseRecord,
 ): BaseRecord {
   const base = findAncestor(pending, { ...remote });
-  const merged = mergeFields({ base, local: { ...local }, remote: { ...remote } }, collection);
-  return collection.schema.safeParse(merged).data ?? local;
+  const merged = mergeFields({ base, local: { ...local }, remote: { ...remote } }, (field) =>
+    getFieldKind(collection, remote, field),
+  );
+  return parseRecordData(collection, local.id, merged) ?? local;
 }
