@@ -47,6 +47,12 @@ describe('API client', () => {
     });
   });
 
+  it('reads the error body of a binary download', async () => {
+    const body = JSON.stringify({ code: 'account_deleted', message: 'This account was deleted.' });
+    const data = Uint8Array.from(Buffer.from(body)).buffer;
+    expect((await requestWithResponse({ status: 401, data })).code).toBe('account_deleted');
+  });
+
   it('does not show a proxy’s error page', async () => {
     const error = await requestWithResponse({ status: 502, data: '<h1>Bad Gateway</h1>' });
     expect(error.message).toBe('Something went wrong. Try again in a moment.');

@@ -21,12 +21,22 @@ export class ApiError extends Error {
   }
 }
 
+/** With `responseType: 'arraybuffer'`, axios does not parse the JSON of an error. */
+function decodeBody(data: unknown): unknown {
+  if (!(data instanceof ArrayBuffer)) return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(data));
+  } catch {
+    return null;
+  }
+}
+
 /** Converts a rejection from axios to an `ApiError`. Other values are returned unchanged. */
 export function convertAxiosError(error: unknown): unknown {
   if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return error;
   if (!error.response) return new ApiError(OFFLINE_MESSAGE, 'offline', null, error);
   const { data, status } = error.response;
-  const body = errorBodySchema.safeParse(data);
+  const body = errorBodySchema.safeParse(decodeBody(data));
   return body.success
     ? new ApiError(body.data.message, body.data.code, status, error)
     : new ApiError(UNEXPECTED_MESSAGE, 'unexpected_response', status, error);
