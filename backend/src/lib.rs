@@ -20,3 +20,8 @@ pub mod routines;
 pub mod startup;
 mod sync;
 pub mod telemetry;
+
+/// glibc keeps freed image buffers in each thread's arena, so its resident memory grows with the
+/// number of threads that have ever analyzed a photo. mimalloc reuses them across threads.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;

@@ -25,6 +25,9 @@ use crate::middleware::{ClientRateLimiter, enforce_rate_limit, log_request};
 use crate::photos::PhotoStorage;
 use crate::{database, jobs, routes};
 
+/// Bounds the threads, and their memory, for file access, label parsing and image work.
+const BLOCKING_THREADS_PER_WORKER: usize = 8;
+
 /// What an entry point chooses: production passes real services, development and tests stand-ins.
 pub struct Dependencies {
     pub mailer: Arc<dyn Mailer>,
@@ -141,6 +144,7 @@ impl Application {
             move || create_base_app().configure(|config| worker_state.clone().mount_api(config));
         let server = HttpServer::new(create_app)
             .workers(worker_count.get())
+            .worker_max_blocking_threads(BLOCKING_THREADS_PER_WORKER)
             .tcp_nodelay(true)
             .disable_signals()
             .listen(tcp_listener)?
