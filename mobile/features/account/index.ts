@@ -2,4 +2,4 @@ export { AccountSection } from './components/AccountSection';
 export { accountFeature } from './feature';
 export { useSession } from './hooks/useSession';
 export { restoreSession } from './restoreSession';
-export { selectSession, type Session } from './session';
+export { selectSession } from './session';
