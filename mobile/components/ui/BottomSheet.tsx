@@ -7,13 +7,13 @@ import {
   PanResponder,
   Platform,
   Pressable,
-  ScrollView,
   View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconContainer, type IconName } from './Icon';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Text } from './Text';
 import { ThemeScope, useTheme } from './ThemeProvider';
 import type { Tone } from './tones';
@@ -93,13 +93,12 @@ function SheetPanel({
           </Text>
         </View>
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
             contentContainerClassName="gap-4 px-gutter"
-            keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View className="shrink gap-4 px-gutter">{children}</View>
         )}

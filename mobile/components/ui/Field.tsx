@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -19,8 +20,9 @@ export function getFieldBoxClassName(hasError: boolean, isFocused = false): stri
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <Text variant="caption" color="danger" role="alert" aria-live="polite">
+    <Text variant="caption" color="danger" role="alert">
       {message}
     </Text>
   );

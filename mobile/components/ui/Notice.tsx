@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { tones } from './tones';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const defaultIcons = {
   primary: 'bulb-outline',
@@ -32,6 +33,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { background, color } = tones[tone];
   const textColor = tone === 'primary' || tone === 'neutral' ? 'text' : color;
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

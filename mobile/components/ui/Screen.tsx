@@ -1,7 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from './KeyboardAwareScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -11,7 +16,7 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** Lets `children` draw under the status bar and to both edges. */
   isFullBleed?: boolean;
-  scrollViewProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
+  scrollViewProps?: KeyboardAwareScrollViewProps;
   children: ReactNode;
 }
 
@@ -40,14 +45,13 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
             className="flex-1"
             contentContainerClassName={isFullBleed ? 'grow pb-6' : 'grow gap-4 px-gutter pb-6 pt-1'}
-            keyboardShouldPersistTaps="handled"
             {...scrollViewProps}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { useAndroidBack } from './useAndroidBack';
 
 interface ScreenHeaderProps {
   variant?: 'pushed' | 'tab';
@@ -12,7 +13,7 @@ interface ScreenHeaderProps {
   eyebrow?: string;
   /** Usually one `IconButton`. */
   trailing?: ReactNode;
-  /** Replaces the back button's default action, `navigation.goBack()`. */
+  /** Replaces `navigation.goBack()` for the header's and Android's back buttons. */
   onBack?: () => void;
 }
 
@@ -32,6 +33,7 @@ function TabHeader({ title, eyebrow, trailing }: ScreenHeaderProps): ReactElemen
 
 function PushedHeader({ title, trailing, onBack }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  useAndroidBack(onBack);
   return (
     <View className="flex-row items-center gap-2 px-4 py-2">
       <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />

@@ -49,35 +49,29 @@ function Toast({
 }: ToastOptions & { onDismiss: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      pointerEvents="box-none"
-      style={[StyleSheet.absoluteFill, { justifyContent: 'flex-end' }]}
+    <View
+      role="status"
+      pointerEvents={action ? 'auto' : 'none'}
+      className="mx-gutter"
+      style={{ marginBottom: insets.bottom + bottomOffset }}
     >
-      <View
-        role="status"
-        pointerEvents={action ? 'auto' : 'none'}
-        className="mx-gutter"
-        style={{ marginBottom: insets.bottom + bottomOffset }}
-      >
-        <InverseSurface className="min-h-control flex-row items-center gap-3 rounded-field px-4">
-          <Icon {...toastIcons[tone]} />
-          <Text variant="label" className="flex-1 py-3">
-            {message}
-          </Text>
-          {action && (
-            <TextButton
-              label={action.label}
-              color="primary"
-              onPress={() => {
-                onDismiss();
-                action.onPress();
-              }}
-            />
-          )}
-        </InverseSurface>
-      </View>
-    </KeyboardAvoidingView>
+      <InverseSurface className="min-h-control flex-row items-center gap-3 rounded-field px-4">
+        <Icon {...toastIcons[tone]} />
+        <Text variant="label" className="flex-1 py-3">
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="primary"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </InverseSurface>
+    </View>
   );
 }
 
@@ -96,7 +90,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext.Provider value={setToast}>
       {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      {/* Always mounted, because it ignores a keyboard that opened before it mounted. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[StyleSheet.absoluteFill, { justifyContent: 'flex-end' }]}
+      >
+        {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      </KeyboardAvoidingView>
     </ToastContext.Provider>
   );
 }
