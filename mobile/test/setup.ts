@@ -28,7 +28,11 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 jest.mock('expo-video', () => ({
-  useVideoPlayer: jest.fn(() => ({ status: 'idle', addListener: () => ({ remove() {} }) })),
+  useVideoPlayer: jest.fn(() => ({
+    status: 'idle',
+    pause: jest.fn(),
+    addListener: () => ({ remove() {} }),
+  })),
   VideoView: 'VideoView',
 }));
 

@@ -90,6 +90,14 @@ describe('a lesson', () => {
     expect(useVideoPlayer).toHaveBeenCalledWith(videoUrl);
   });
 
+  it('pauses its video under another screen', async () => {
+    await renderAppWithContent({ lessons: [buildLesson({ videoUrl })] });
+    await openScreen('Lesson', { lessonId: 'barrier-1' });
+    const { player } = (await screen.findByLabelText('Lesson video')).props;
+    await openScreen('CellTurnover');
+    expect(player.pause).toHaveBeenCalledTimes(1);
+  });
+
   it('says that its video needs a connection', async () => {
     const services = await renderAppWithContent({ lessons: [buildLesson({ videoUrl })] });
     await openScreen('Lesson', { lessonId: 'barrier-1' });

@@ -1,14 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Card, Notice } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { OFFLINE_MESSAGE } from '@/lib/api';
 
 function VideoPlayer({ url }: { url: string }): ReactElement {
+  const navigation = useNavigation();
   const player = useVideoPlayer(url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  // The lesson stays mounted, and audible, under a screen that one of its links opens.
+  useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
   if (status === 'error') {
     return (
       <Notice
