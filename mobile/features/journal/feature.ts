@@ -1,3 +1,4 @@
+import { NARROW_BACK_SWIPE_OPTIONS } from '@/hooks/useStackOptions';
 import type { Feature } from '@/lib/feature';
 
 import { personalNotesCollection, visitNoteCollection } from './schema';
@@ -14,9 +15,9 @@ export const journalFeature = {
   screens: {
     Client: ClientScreen,
     ClientForm: ClientFormScreen,
-    Compare: CompareScreen,
+    Compare: { screen: CompareScreen, options: NARROW_BACK_SWIPE_OPTIONS },
     GeneralNotes: GeneralNotesScreen,
-    Photo: PhotoScreen,
+    Photo: { screen: PhotoScreen, options: NARROW_BACK_SWIPE_OPTIONS },
     PhotoForm: PhotoFormScreen,
     VisitNote: VisitNoteScreen,
   },

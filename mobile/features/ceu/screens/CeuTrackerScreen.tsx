@@ -74,8 +74,10 @@ function Tracker({ summary, isCurrentPeriod }: TrackerProps): ReactElement {
       <FlatList
         data={countedEntries}
         contentContainerClassName="px-gutter pb-6 pt-1"
-        // The goal sheet is a descendant, so this list would otherwise consume its first tap.
+        // The goal sheet is a descendant. With the keyboard open, this list would consume its
+        // first tap, and Android would dismiss it by detaching the clipped footer.
         keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
         ListHeaderComponent={
           <View className="gap-4 pb-4">
             <ProgressCard summary={summary} />

@@ -71,6 +71,8 @@ export function LabelReport({
         data={visibleEntries}
         keyExtractor={({ index }) => String(index)}
         contentContainerClassName="px-gutter pb-3"
+        // The person sheet is a descendant, so this list would otherwise consume its first tap.
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <ReportSummary {...summaryProps} entries={checkedEntries} />
