@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BottomSheet, Button, CheckboxRow, ListGroup, Text } from '@/components/ui';
+import { SAVE_FAILED_MESSAGE } from '@/hooks/useCommit';
 import { type CalendarDate, formatCalendarDate } from '@/lib/dates';
 
 import { type ChecklistItem, useChecklist } from '../hooks/useChecklist';
@@ -16,11 +17,12 @@ export function Checklist({
   if (items.length === 0) return null;
   return (
     <ListGroup title={title}>
-      {items.map(({ id, product, action, isDone, setDone }) => (
+      {items.map(({ id, product, action, isDone, hasSaveFailed, setDone }) => (
         <CheckboxRow
           key={id}
           title={product}
-          subtitle={action}
+          titleColor={hasSaveFailed ? 'danger' : undefined}
+          subtitle={hasSaveFailed ? SAVE_FAILED_MESSAGE : action}
           isChecked={isDone}
           onChange={setDone}
         />
@@ -29,7 +31,7 @@ export function Checklist({
   );
 }
 
-function DayChecklist({ date }: { date: CalendarDate }): ReactElement {
+export function DayChecklist({ date }: { date: CalendarDate }): ReactElement {
   const items = useChecklist(date);
   return (
     <>

@@ -12,6 +12,8 @@ import { useRoutineHistory } from './useRoutines';
 
 export interface ChecklistItem extends ScheduledStep {
   isDone: boolean;
+  /** Shown in the row, because a sheet covers the toast. */
+  hasSaveFailed: boolean;
   setDone(isDone: boolean): void;
 }
 
@@ -24,7 +26,7 @@ export function useChecklist(date: CalendarDate): ChecklistItem[] {
   const completion = useRecord(completionCollection, date);
   const dueSteps = useMemo(() => listDueSteps(history, date), [date, history]);
 
-  const { mutate } = useMutation({
+  const mutation = useMutation({
     // A scope runs its mutations in sequence, so a quick second tap reads the first one's record.
     scope: { id: completionCollection.name },
     async mutationFn({ stepId, isDone }: { stepId: string; isDone: boolean }) {
@@ -38,12 +40,14 @@ export function useChecklist(date: CalendarDate): ChecklistItem[] {
         }),
       );
       if (isSaved && isDone) haptics.signalSuccess();
+      return isSaved;
     },
   });
 
   return dueSteps.map((step) => ({
     ...step,
     isDone: completion?.stepIds.includes(step.id) ?? false,
-    setDone: (isDone) => mutate({ stepId: step.id, isDone }),
+    hasSaveFailed: mutation.data === false && mutation.variables.stepId === step.id,
+    setDone: (isDone) => mutation.mutate({ stepId: step.id, isDone }),
   }));
 }

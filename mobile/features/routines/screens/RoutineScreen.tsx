@@ -1,4 +1,4 @@
-import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { type ReactElement, useState } from 'react';
 
@@ -9,6 +9,7 @@ import {
   Notice,
   Screen,
   ScreenHeader,
+  SectionHeader,
   useToast,
 } from '@/components/ui';
 import { MissingRecordScreen, type Person, usePerson } from '@/features/people';
@@ -18,7 +19,7 @@ import { useSaveAndLeave } from '@/hooks/useSaveAndLeave';
 import { useSharePdf } from '@/hooks/useSharePdf';
 import { putRecord, type RecordChange, useRecord } from '@/store';
 
-import { ChecklistSheet } from '../components/Checklist';
+import { DayChecklist } from '../components/Checklist';
 import { DraftChoiceSheet } from '../components/DraftChoiceSheet';
 import { DraftNotes } from '../components/DraftNotes';
 import { GenerateCard } from '../components/GenerateCard';
@@ -41,7 +42,7 @@ export type RoutineParams = {
   personId?: string;
   /** The generator's result. */
   draft?: RoutineDraft;
-  /** Set by a reminder, to open today's checklist. */
+  /** Set by a reminder, to show today's checklist. */
   dueTime?: TimeOfDay;
 };
 
@@ -57,7 +58,6 @@ function RoutineEditor({
   saved,
   person,
 }: RoutineEditorProps): ReactElement {
-  const navigation = useNavigation();
   const showToast = useToast();
   const commit = useCommit();
   const history = useRoutineHistory();
@@ -130,13 +130,23 @@ function RoutineEditor({
         onChange={editSteps}
         initialTime={dueTime}
         header={
-          routine.generated && (
-            <Notice
-              icon="sparkles-outline"
-              title="Generated draft: review its steps and notes"
-              message={disclaimerTexts.nonMedical}
-            />
-          )
+          <>
+            {/* Not a sheet: iOS cannot present one while another is still open. */}
+            {person.isMe && dueTime && (
+              <>
+                <SectionHeader title="Due today" />
+                <DayChecklist date={today} />
+                <SectionHeader title="All steps" />
+              </>
+            )}
+            {routine.generated && (
+              <Notice
+                icon="sparkles-outline"
+                title="Generated draft: review its steps and notes"
+                message={disclaimerTexts.nonMedical}
+              />
+            )}
+          </>
         }
       >
         <WarningList
@@ -166,11 +176,6 @@ function RoutineEditor({
         />
       </StepEditor>
       <DraftChoiceSheet draft={draft} routine={routine} onReplace={applyDraft} />
-      <ChecklistSheet
-        date={today}
-        isVisible={person.isMe && dueTime !== undefined}
-        onClose={() => navigation.dispatch(CommonActions.setParams({ dueTime: undefined }))}
-      />
       <DiscardGuard ref={guardRef} isDirty={!isEqual(original, routine)} />
     </Screen>
   );

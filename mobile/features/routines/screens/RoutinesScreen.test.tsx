@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPersonalProfile } from '@/test/builders/people';
@@ -85,6 +86,14 @@ test('checking off yesterday restores the streak', async () => {
   for (const checkbox of sheetCheckboxes) await fireEvent.press(checkbox);
   await pressButton('Done');
   expect(await screen.findByText('6-day streak')).toBeVisible();
+});
+
+test('a check-off that was not saved says so inside the sheet', async () => {
+  await renderHome(buildStreak(routine, '2027-01-08', 5));
+  await pressButton('Check off yesterday’s steps');
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await fireEvent.press(screen.getAllByRole('checkbox')[0]);
+  expect(await screen.findByRole('checkbox', { name: /wasn’t saved/ })).not.toBeChecked();
 });
 
 test('two edits today leave past days of the streak as they were', async () => {
