@@ -20,6 +20,7 @@ function getAssetPath(fileName: string): string {
 
 /** Reads a setting that only builds of the production entry point require. */
 function readReleaseSetting(name: string): string | undefined {
+  // eslint-disable-next-line expo/no-dynamic-env-var -- Node runs this file; it is not bundled.
   const value = process.env[name];
   const profile = process.env.EAS_BUILD_PROFILE;
   if (!value && (profile === 'production' || profile === 'preview')) {
