@@ -6,7 +6,7 @@ import { buildClient, buildPersonalProfile } from '@/test/builders/people';
 import type { FakeServices } from '@/test/fakeServices';
 import { pickDate } from '@/test/fields';
 import { pressButton, pressControl, typeText } from '@/test/interactions';
-import { renderClientJournal } from '@/test/journal';
+import { createServicesWithPhotos, renderClientJournal } from '@/test/journal';
 import { openScreen, readStoredRecords, renderApp, restartApp } from '@/test/renderApp';
 
 async function takePhoto() {
@@ -170,4 +170,18 @@ describe('the comparison', () => {
     await fireEvent(divider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     expect(divider).toHaveAccessibilityValue({ now: 60 });
   });
+});
+
+it('keeps no thumbnail of a photo that is deleted during the resize', async () => {
+  const photos = buildPhotoSeries().slice(0, 1);
+  const services = await createServicesWithPhotos(photos);
+  const { fileStorage, imageEditor } = services;
+  imageEditor.resizeImage.mockImplementation(async () => {
+    await fileStorage.deleteFile(photos[0].uri);
+    return { uri: fileStorage.addTemporaryFile('thumbnail'), width: 1, height: 1 };
+  });
+  await renderApp({ services, records: { clients: [buildClient()], photos } });
+  await openScreen('Client', { personId: 'client-maya' });
+  await screen.findByLabelText('Photo, not downloaded yet');
+  expect(await fileStorage.listFiles('photos')).toEqual([]);
 });

@@ -44,6 +44,8 @@ async function loadPhotoUri(
 
   const thumbnail = await imageEditor.resizeImage(fullUri, THUMBNAIL_MAX_SIDE);
   await fileStorage.importFile(thumbnail.uri, requestedPath);
+  // The photo may have been deleted during the resize.
+  if (!(await fileStorage.getUri(path))) await fileStorage.deleteFile(requestedPath);
   return fileStorage.getUri(requestedPath);
 }
 
