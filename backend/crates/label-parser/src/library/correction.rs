@@ -4,23 +4,40 @@ use std::ops::RangeInclusive;
 
 use rustc_hash::FxHashMap;
 
-use super::spelling::{
-    EDIT_COST, calculate_word_cost, count_edits, fold_lookalike, is_different_substance,
-};
+use super::damaged_name::DamagedName;
+use super::spelling::{EDIT_COST, calculate_word_cost, fold_word, is_different_substance};
 use super::{NameMatch, Vocabulary};
 
 const MAX_LENGTH_DIFFERENCE: usize = 2;
 const MIN_KEY_LENGTH: usize = 4;
-const DAMAGED_KEY_LENGTHS: RangeInclusive<usize> = 7..=60;
-const MAX_DAMAGE_PERCENT: usize = 24;
+const DAMAGED_KEY_LENGTHS: RangeInclusive<usize> = 4..=60;
+const MAX_LOST_LETTER_COUNT: usize = 9;
+const MAX_MISREAD_LETTER_COUNT: usize = 6;
 const MIN_INTACT_WORD_LENGTH: usize = 3;
-/// A damaged name must be this many edits closer to its match than to any other ingredient.
-const DAMAGE_MARGIN_EDIT_COUNT: usize = 2;
+/// A damaged word allows a cost of 1 for each letter, and an intact word for this many letters.
+const INTACT_LETTERS_PER_COST: usize = 4;
+/// Every other ingredient must cost this much more than the match of a damaged name.
+const MIN_DAMAGE_MARGIN: usize = 5;
 
 struct Candidate {
     key: String,
     signature: u128,
     name_match: NameMatch,
+}
+
+#[derive(Clone, Copy)]
+struct Correction<'a> {
+    candidate: &'a Candidate,
+    cost: usize,
+}
+
+impl Correction<'_> {
+    fn to_name_match(self) -> NameMatch {
+        NameMatch {
+            correction_cost: self.cost,
+            ..self.candidate.name_match
+        }
+    }
 }
 
 pub struct CorrectionIndex {
@@ -54,82 +71,82 @@ impl CorrectionIndex {
 
         let joined_words = join_fragments(words, vocabulary);
 
-        let matches: Vec<NameMatch> = self
-            .find_candidates(&key, MAX_LENGTH_DIFFERENCE, max_edit_count)
+        let lengths = key.len() - MAX_LENGTH_DIFFERENCE..=key.len() + MAX_LENGTH_DIFFERENCE;
+        let matches: Vec<Correction> = self
+            .find_candidates(&key, lengths, max_edit_count, max_edit_count)
             .filter_map(|candidate| {
-                let correction_cost = align_words(words, &candidate.key, max_cost, vocabulary)
+                let cost = align_words(words, &candidate.key, max_cost, vocabulary)
                     .or_else(|| align_words(&joined_words, &candidate.key, max_cost, vocabulary))?;
-                Some(NameMatch {
-                    correction_cost,
-                    ..candidate.name_match
-                })
+                Some(Correction { candidate, cost })
             })
             .collect();
-        select_nearest(&matches, 1)
+        select_nearest(&matches, 1).map(Correction::to_name_match)
     }
 
     /// Like `find_nearest`, for a name of which OCR lost or misread a larger part.
-    pub fn find_damaged(&self, words: &[&str], vocabulary: &Vocabulary) -> Option<NameMatch> {
-        let key = words.concat();
-        let intact_words: Vec<&str> = words
-            .iter()
-            .copied()
-            .filter(|word| word.len() >= MIN_INTACT_WORD_LENGTH && vocabulary.is_inci_word(word))
-            .collect();
+    pub fn find_damaged(&self, name: &DamagedName, vocabulary: &Vocabulary) -> Option<NameMatch> {
+        let DamagedName { words, key, .. } = name;
+        let is_intact = |word: &&str| {
+            word.len() >= MIN_INTACT_WORD_LENGTH && vocabulary.is_inci_word(word)
+                || word.parse::<u32>().is_ok()
+        };
+        let intact_words: Vec<&str> = words.iter().copied().filter(is_intact).collect();
         if !DAMAGED_KEY_LENGTHS.contains(&key.len()) || intact_words.len() == words.len() {
             return None;
         }
-        let damaged_length = key.len() - intact_words.concat().len();
-        let max_edit_count = (key.len() * MAX_DAMAGE_PERCENT)
-            .div_ceil(100)
-            .min(damaged_length / 2 + 1);
-        let search_radius = max_edit_count + DAMAGE_MARGIN_EDIT_COUNT - 1;
-        let matches: Vec<NameMatch> = self
-            .find_candidates(&key, search_radius, search_radius)
+        let intact_length = intact_words.concat().len();
+        let max_cost = key.len() - intact_length + intact_length / INTACT_LETTERS_PER_COST;
+        let search_radius = max_cost + MIN_DAMAGE_MARGIN;
+        let lengths = key.len() - MAX_LENGTH_DIFFERENCE..=key.len() + MAX_LOST_LETTER_COUNT;
+        let max_misread_count = (key.len() / 4).min(MAX_MISREAD_LETTER_COUNT);
+        let matches: Vec<Correction> = self
+            .find_candidates(key, lengths, MAX_LOST_LETTER_COUNT, max_misread_count)
             .filter(|candidate| intact_words.iter().all(|word| candidate.key.contains(word)))
             .filter_map(|candidate| {
-                let edit_count = count_edits(&key, &candidate.key).max(1);
-                (edit_count <= search_radius && !is_different_substance(&key, &candidate.key))
-                    .then_some(NameMatch {
-                        correction_cost: edit_count * EDIT_COST,
-                        ..candidate.name_match
-                    })
+                let cost = name.calculate_cost(&candidate.key, search_radius)?.max(1);
+                Some(Correction { candidate, cost })
             })
             .collect();
-        select_nearest(&matches, DAMAGE_MARGIN_EDIT_COUNT * EDIT_COST)
-            .filter(|nearest| nearest.correction_cost <= max_edit_count * EDIT_COST)
+        select_nearest(&matches, MIN_DAMAGE_MARGIN)
+            .filter(|nearest| {
+                nearest.cost <= max_cost && !is_different_substance(key, &nearest.candidate.key)
+            })
+            .map(Correction::to_name_match)
     }
 
-    /// Returns the candidates that length and character counts do not rule out.
+    /// Returns the candidates of the given `lengths` that character counts do not rule out.
+    /// `key` may lack `max_missing_count` of their characters and add `max_extra_count` others.
     fn find_candidates(
         &self,
         key: &str,
-        max_length_difference: usize,
-        max_edit_count: usize,
+        lengths: RangeInclusive<usize>,
+        max_missing_count: usize,
+        max_extra_count: usize,
     ) -> impl Iterator<Item = &Candidate> {
         let signature = build_signature(key);
         let start = self
             .candidates
-            .partition_point(|candidate| candidate.key.len() + max_length_difference < key.len());
+            .partition_point(|candidate| candidate.key.len() < *lengths.start());
         let end = self
             .candidates
-            .partition_point(|candidate| candidate.key.len() <= key.len() + max_length_difference);
+            .partition_point(|candidate| candidate.key.len() <= *lengths.end());
         self.candidates[start..end].iter().filter(move |candidate| {
-            (candidate.signature & !signature).count_ones() as usize <= max_edit_count
-                && (signature & !candidate.signature).count_ones() as usize <= max_edit_count
+            (signature & !candidate.signature).count_ones() as usize <= max_extra_count
+                && (candidate.signature & !signature).count_ones() as usize <= max_missing_count
         })
     }
 }
 
 /// Returns the cheapest match if every other ingredient costs at least `min_margin` more.
-fn select_nearest(matches: &[NameMatch], min_margin: usize) -> Option<NameMatch> {
+fn select_nearest<'a>(matches: &[Correction<'a>], min_margin: usize) -> Option<Correction<'a>> {
     let nearest = *matches
         .iter()
-        .min_by_key(|found| (found.correction_cost, found.is_alias))?;
+        .min_by_key(|found| (found.cost, found.candidate.name_match.is_alias))?;
+    let ingredient_index = nearest.candidate.name_match.ingredient_index;
     matches
         .iter()
-        .filter(|other| other.ingredient_index != nearest.ingredient_index)
-        .all(|other| other.correction_cost >= nearest.correction_cost + min_margin)
+        .filter(|other| other.candidate.name_match.ingredient_index != ingredient_index)
+        .all(|other| other.cost >= nearest.cost + min_margin)
         .then_some(nearest)
 }
 
@@ -153,8 +170,8 @@ fn join_fragments(words: &[&str], vocabulary: &Vocabulary) -> Vec<String> {
 
 /// Encodes the count of each character, up to 4, in unary. An edit sets and clears at most one bit.
 fn build_signature(key: &str) -> u128 {
-    key.bytes().fold(0, |signature, byte| {
-        let shift = fold_lookalike(byte) % 32 * 4;
+    fold_word(key).bytes().fold(0, |signature, byte| {
+        let shift = byte % 32 * 4;
         let count_bits = (signature >> shift) & 0b111;
         signature | (((count_bits << 1) | 1) << shift)
     })

@@ -1,7 +1,9 @@
 //! The ingredient library and its indexes.
 
 mod correction;
+mod damaged_name;
 mod spelling;
+mod variants;
 mod vocabulary;
 
 use rustc_hash::FxHashMap;
@@ -9,6 +11,7 @@ use serde::Deserialize;
 
 use crate::text::{Token, build_key, tokenize};
 use correction::CorrectionIndex;
+use damaged_name::DamagedName;
 pub(crate) use vocabulary::Vocabulary;
 
 /// An entry of `data/ingredients.json`.
@@ -57,18 +60,26 @@ impl IngredientLibrary {
                     .map(move |alias| (index, alias, true))
             });
 
-        let mut matches_by_key = FxHashMap::default();
+        let mut names = Vec::new();
+        let mut variants = Vec::new();
         let mut vocabulary = Vocabulary::default();
         for (ingredient_index, name, is_alias) in inci_names.chain(aliases) {
+            let ingredient = &ingredients[ingredient_index];
+            let name_match = NameMatch {
+                ingredient_index,
+                is_alias,
+                correction_cost: 0,
+            };
             let tokens = tokenize(name);
             vocabulary.add_name(&tokens, is_alias);
-            matches_by_key
-                .entry(build_key(&tokens))
-                .or_insert(NameMatch {
-                    ingredient_index,
-                    is_alias,
-                    correction_cost: 0,
-                });
+            names.push((build_key(&tokens), name_match));
+            let keys = variants::build_variant_keys(ingredient, &tokens, is_alias);
+            variants.extend(keys.into_iter().map(|key| (key, name_match)));
+        }
+        // When keys collide, an INCI name takes precedence over an alias, and both over a variant.
+        let mut matches_by_key = FxHashMap::default();
+        for (key, name_match) in names.into_iter().chain(variants) {
+            matches_by_key.entry(key).or_insert(name_match);
         }
         let corrections = CorrectionIndex::new(&matches_by_key);
         Self {
@@ -98,7 +109,11 @@ impl IngredientLibrary {
         self.corrections.find_nearest(words, &self.vocabulary)
     }
 
-    pub(crate) fn find_damaged(&self, words: &[&str]) -> Option<NameMatch> {
-        self.corrections.find_damaged(words, &self.vocabulary)
+    pub(crate) fn find_damaged<'a>(
+        &self,
+        tokens: impl IntoIterator<Item = &'a Token>,
+    ) -> Option<NameMatch> {
+        self.corrections
+            .find_damaged(&DamagedName::new(tokens), &self.vocabulary)
     }
 }

@@ -4,7 +4,7 @@ use super::Vocabulary;
 
 pub const EDIT_COST: usize = 4;
 const LOOKALIKE_COST: usize = 1;
-const MAX_ACRONYM_LENGTH: usize = 5;
+const MAX_ACRONYM_LENGTH: usize = 4;
 
 /// Stems that differ by an edit or two and name different substances. Where two stems match at
 /// the same index the first one wins, so a longer stem precedes its prefix.
@@ -18,10 +18,23 @@ const CHEMICAL_STEMS: &[&str] = &[
 
 /// Endings that name a class of compound: citronellol and citronellal are different substances.
 const CHEMICAL_SUFFIXES: &[&str] = &[
-    "ate", "ite", "ide", "ane", "ene", "one", "ine", "ose", "ase", "ol", "al", "yl", "ic",
+    "ate", "ite", "ide", "ane", "ene", "one", "ine", "ose", "ase", "ol", "al", "yl", "ic", "oil",
 ];
 
-const CHEMICAL_PREFIXES: &[&str] = &["di", "bi", "co"];
+/// Characters that have a similar shape in lowercase or in uppercase.
+const SIMILAR_SHAPES: [&str; 15] = [
+    "aceo", "b8", "bh", "cg", "dgo", "ef", "fit", "ij", "hmn", "kx", "nru", "op", "pr", "uvy", "vw",
+];
+
+/// Replacing the first of a pair with the second gives the name of another substance.
+const CHEMICAL_PREFIX_PAIRS: &[(&str, &str)] = &[
+    ("di", ""),
+    ("bi", ""),
+    ("bis", ""),
+    ("co", ""),
+    ("iso", ""),
+    ("tri", "di"),
+];
 
 /// Returns the cost of reading `word` as `target`, or `None` when that is not a safe correction.
 pub fn calculate_word_cost(word: &str, target: &str, vocabulary: &Vocabulary) -> Option<usize> {
@@ -42,14 +55,26 @@ pub fn calculate_word_cost(word: &str, target: &str, vocabulary: &Vocabulary) ->
     if max_edit_count == 0 || vocabulary.contains(word) {
         return None;
     }
-    let edit_count = count_edits(word, target);
-    // The start of a word tells substances apart: TIPA and MIPA, disiloxane and trisiloxane.
-    let has_same_initial =
-        word.bytes().next().map(fold_lookalike) == target.bytes().next().map(fold_lookalike);
-    let is_initial_plausible =
-        has_same_initial || edit_count <= 1 && word.len() > MAX_ACRONYM_LENGTH;
+    let (folded_word, folded_target) = (fold_word(word), fold_word(target));
+    let edit_count = strsim::osa_distance(&folded_word, &folded_target);
+    if edit_count == 0 {
+        return Some(LOOKALIKE_COST);
+    }
+    // The first letter tells substances apart: simethicone and dimethicone, TIPA and MIPA.
+    let (initial, target_initial) = (folded_word.as_bytes()[0], folded_target.as_bytes()[0]);
+    let is_initial_damaged = folded_word == folded_target[1..]
+        || build_shape_mask(initial) & build_shape_mask(target_initial) != 0;
+    let is_initial_plausible = initial == target_initial
+        || is_initial_damaged && edit_count == 1 && word.len() > MAX_ACRONYM_LENGTH;
     (edit_count <= max_edit_count && is_initial_plausible && !is_different_substance(word, target))
-        .then_some((edit_count * EDIT_COST).max(LOOKALIKE_COST))
+        .then_some(edit_count * EDIT_COST)
+}
+
+/// Returns one bit for each element of `SIMILAR_SHAPES` that contains `byte`.
+pub fn build_shape_mask(byte: u8) -> u16 {
+    SIMILAR_SHAPES.iter().fold(0, |mask, shapes| {
+        mask << 1 | u16::from(shapes.bytes().any(|shape| shape == fold_lookalike(byte)))
+    })
 }
 
 /// Maps the characters that OCR confuses to one of them. No digit maps to another digit's letter.
@@ -63,12 +88,8 @@ pub fn fold_lookalike(byte: u8) -> u8 {
     }
 }
 
-/// Returns the edit distance, in which lookalike characters are equal.
-pub fn count_edits(left: &str, right: &str) -> usize {
-    strsim::osa_distance(&fold_word(left), &fold_word(right))
-}
-
-fn fold_word(word: &str) -> String {
+/// Applies `fold_lookalike` to each character, and reads "rn" as "m".
+pub fn fold_word(word: &str) -> String {
     word.replace("rn", "m")
         .bytes()
         .map(|byte| char::from(fold_lookalike(byte)))
@@ -109,19 +130,27 @@ fn has_different_prefix(word: &str, target: &str) -> bool {
     } else {
         (target, word)
     };
-    CHEMICAL_PREFIXES.iter().any(|prefix| {
+    CHEMICAL_PREFIX_PAIRS.iter().any(|(prefix, replacement)| {
         longer.match_indices(prefix).any(|(index, _)| {
-            [&longer[..index], &longer[index + prefix.len()..]].concat() == shorter
+            [
+                &longer[..index],
+                replacement,
+                &longer[index + prefix.len()..],
+            ]
+            .concat()
+                == shorter
         })
     })
 }
 
+fn find_suffix(word: &str) -> Option<&'static str> {
+    CHEMICAL_SUFFIXES
+        .iter()
+        .copied()
+        .find(|suffix| word.ends_with(suffix))
+}
+
 fn has_different_suffix(word: &str, target: &str) -> bool {
-    let find_suffix = |text: &str| {
-        CHEMICAL_SUFFIXES
-            .iter()
-            .find(|suffix| text.ends_with(**suffix))
-    };
     find_suffix(word)
         .zip(find_suffix(target))
         .is_some_and(|(left, right)| left != right)

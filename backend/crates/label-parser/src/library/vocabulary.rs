@@ -53,6 +53,12 @@ impl Vocabulary {
             .is_some_and(|statistics| statistics.is_in_inci_name)
     }
 
+    pub fn starts_any_name(&self, word: &str) -> bool {
+        self.statistics_by_word
+            .get(word)
+            .is_some_and(|statistics| statistics.first_position_count > 0)
+    }
+
     pub fn has_bigram(&self, first: &str, second: &str) -> bool {
         self.statistics_by_word
             .get(first)

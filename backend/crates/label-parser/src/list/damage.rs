@@ -6,22 +6,28 @@
 use super::items::{Item, ItemKind};
 use super::matcher::skip_annotations;
 use crate::IngredientLibrary;
+use crate::library::Vocabulary;
+use crate::text::Token;
 
 const MIN_LINE_BREAK_COUNT: usize = 2;
 const MAX_ITEMS_PER_LINE: usize = 8;
 const MIN_INEXACT_ITEM_COUNT: usize = 2;
 const MIN_INEXACT_ITEM_PERCENT: usize = 10;
-/// Bounds the time spent on junk.
-const MAX_LOOKUP_COUNT: usize = 40;
+/// Bounds the time spent on junk: later unknown items are not looked up.
+const MAX_UNKNOWN_COUNT: usize = 40;
+/// In text without visible damage, this admits a few clipped letters and no dropped or wrong one.
+const MAX_WRAPPED_CORRECTION_COST: usize = 3;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum TextQuality {
     Clean,
+    /// The list wraps over several lines, as on a pack, and a few of its names are inexact.
+    Wrapped,
+    /// The list wraps, and many of its names are inexact.
     Damaged,
 }
 
-/// Whether the list wraps over several lines, as on a pack, and many of its names are inexact.
-pub fn has_ocr_damage(items: &[Item]) -> bool {
+pub fn assess_quality(items: &[Item]) -> TextQuality {
     let line_break_count = items
         .iter()
         .flat_map(|item| item.tokens)
@@ -35,22 +41,70 @@ pub fn has_ocr_damage(items: &[Item]) -> bool {
                 .is_none_or(|found| found.correction_cost > 0)
         })
         .count();
-    line_break_count >= MIN_LINE_BREAK_COUNT.max(items.len() / MAX_ITEMS_PER_LINE)
-        && !is_column
-        && inexact_count >= MIN_INEXACT_ITEM_COUNT
+    let is_wrapped = !is_column
+        && line_break_count >= MIN_LINE_BREAK_COUNT.max(items.len() / MAX_ITEMS_PER_LINE);
+    if !is_wrapped || inexact_count == 0 {
+        TextQuality::Clean
+    } else if inexact_count >= MIN_INEXACT_ITEM_COUNT
         && inexact_count * 100 >= items.len() * MIN_INEXACT_ITEM_PERCENT
+    {
+        TextQuality::Damaged
+    } else {
+        TextQuality::Wrapped
+    }
 }
 
-pub fn recover_names(library: &IngredientLibrary, items: &mut [Item]) {
-    let unknown_items = items
-        .iter_mut()
-        .filter(|item| item.kind == ItemKind::Unknown);
-    for item in unknown_items.take(MAX_LOOKUP_COUNT) {
-        let words: Vec<&str> = skip_annotations(item.tokens)
-            .map(|token| token.word.as_str())
-            .collect();
-        if let Some(name_match) = library.find_damaged(&words) {
-            item.kind = ItemKind::Ingredient(name_match);
+pub fn recover_names<'a>(
+    library: &IngredientLibrary,
+    items: Vec<Item<'a>>,
+    quality: TextQuality,
+) -> Vec<Item<'a>> {
+    let max_cost = match quality {
+        TextQuality::Clean => return items,
+        TextQuality::Wrapped => MAX_WRAPPED_CORRECTION_COST,
+        TextQuality::Damaged => usize::MAX,
+    };
+    let match_tokens = |tokens: &[Token]| {
+        library
+            .find_exact(skip_annotations(tokens))
+            .or_else(|| library.find_damaged(skip_annotations(tokens)))
+            .filter(|found| found.correction_cost <= max_cost)
+            .map(ItemKind::Ingredient)
+    };
+    let mut output = Vec::with_capacity(items.len());
+    let mut unknown_count = 0;
+    for item in items {
+        unknown_count += usize::from(item.kind == ItemKind::Unknown);
+        if item.kind != ItemKind::Unknown || unknown_count > MAX_UNKNOWN_COUNT {
+            output.push(item);
+        } else if let Some(kind) = match_tokens(item.tokens) {
+            output.push(Item { kind, ..item });
+        } else if let Some(parts) = split_at_clipped_line(&library.vocabulary, item, match_tokens) {
+            output.extend(parts);
+        } else {
+            output.push(item);
         }
     }
+    output
+}
+
+/// A clipped line loses its separator too, which joins two names: "Cetearyl Alco\nDimethicone".
+fn split_at_clipped_line<'a>(
+    vocabulary: &Vocabulary,
+    item: Item<'a>,
+    match_tokens: impl Fn(&[Token]) -> Option<ItemKind>,
+) -> Option<[Item<'a>; 2]> {
+    let index = (1..item.tokens.len()).find(|index| item.tokens[*index].starts_line)?;
+    let (tokens, next_tokens) = item.tokens.split_at(index);
+    let kind = match_tokens(tokens)?;
+    let can_start_name = !vocabulary.is_rarely_first(&next_tokens[0].word);
+    let next_kind = match_tokens(next_tokens).or(can_start_name.then_some(ItemKind::Unknown))?;
+    Some([
+        Item {
+            tokens,
+            kind,
+            ..item
+        },
+        Item::new(next_tokens, next_kind),
+    ])
 }

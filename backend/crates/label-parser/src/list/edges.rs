@@ -89,7 +89,10 @@ impl<'a> EdgeContext<'a> {
             return true;
         }
         match first.boundary {
-            Boundary::Space => self.has_lost_separators && self.can_split(previous, &name[0]),
+            Boundary::Space => {
+                (self.has_lost_separators || self.follows_damaged_name(index))
+                    && self.can_split(previous, &name[0])
+            }
             // "Rosa Alba Extract/Rose Extract" gives synonyms; "Ulva/Undaria Extract" is one name.
             Boundary::Slash => {
                 let last = &name[name.len() - 1];
@@ -122,12 +125,16 @@ impl<'a> EdgeContext<'a> {
         if self.is_inside_name(index) {
             return false;
         }
-        if self.is_matched[index] {
+        let is_in_list = self.segment[0].boundary == Boundary::Separator && end == 1;
+        if self.is_matched[index]
+            || is_standalone_name(&last.word) && (is_in_list || self.is_damaged || next.starts_line)
+        {
             return true;
         }
         match next.boundary {
             Boundary::Space => {
-                (self.has_lost_separators || self.is_damaged) && self.can_split(last, next)
+                (self.has_lost_separators || self.precedes_other_text(index))
+                    && self.can_split(last, next)
             }
             Boundary::Slash => {
                 let mut following_tokens = self.get_following_tokens(index);
@@ -176,7 +183,33 @@ impl<'a> EdgeContext<'a> {
     fn follows_ocr_noise(&self, previous: &Token, name: &[Token]) -> bool {
         let is_distinct =
             is_standalone_name(&name[0].word) || name.len() > 1 && self.can_start_name(&name[0]);
-        self.is_damaged && is_distinct && !self.vocabulary.is_inci_word(&previous.word)
+        self.is_damaged && is_distinct && self.is_unrecognized(previous)
+    }
+
+    /// Whether the tokens before `index` are a misread name whose last word is intact.
+    fn follows_damaged_name(&self, index: usize) -> bool {
+        let mut tokens = self.segment[..index]
+            .iter()
+            .rev()
+            .take(MAX_SYNONYM_TOKEN_COUNT);
+        self.is_damaged
+            && !self.is_unrecognized(&self.segment[index - 1])
+            && tokens.any(|token| self.is_unrecognized(token))
+    }
+
+    fn is_unrecognized(&self, token: &Token) -> bool {
+        !self.vocabulary.is_inci_word(&token.word)
+    }
+
+    /// Whether the tokens from `index` are prose or OCR noise, and so not the rest of a name.
+    fn precedes_other_text(&self, index: usize) -> bool {
+        let mut tokens = self.get_following_tokens(index);
+        if self.is_damaged {
+            tokens.any(|token| self.is_unrecognized(token))
+        } else {
+            self.is_unrecognized(&self.segment[index])
+                && tokens.any(|token| is_prose_word(&token.word))
+        }
     }
 
     fn follows_annotated_name(&self, index: usize) -> bool {

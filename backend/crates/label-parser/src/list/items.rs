@@ -7,7 +7,7 @@ use super::edges::remove_partial_names;
 use super::matcher::NameSpan;
 use crate::IngredientLibrary;
 use crate::library::NameMatch;
-use crate::text::keywords::{is_prose_word, is_qualifier};
+use crate::text::keywords::{is_color_index, is_prose_word, is_qualifier, is_remark_start};
 use crate::text::{Boundary, Heading, Token};
 
 const MIN_WORD_LETTER_COUNT: usize = 3;
@@ -34,7 +34,7 @@ pub struct Item<'a> {
 }
 
 impl<'a> Item<'a> {
-    fn new(tokens: &'a [Token], kind: ItemKind) -> Self {
+    pub fn new(tokens: &'a [Token], kind: ItemKind) -> Self {
         Self {
             tokens,
             kind,
@@ -68,8 +68,12 @@ pub fn resolve_segment<'a>(
     let names = merge_synonyms(segment, names);
 
     let classify_range = |range: Range<usize>| {
-        let tokens = &segment[range];
-        (!tokens.is_empty()).then(|| Item::new(tokens, classify_unmatched(tokens)))
+        let is_whole_entry =
+            range.len() == segment.len() && segment[0].boundary == Boundary::Separator;
+        split_before_prose(&segment[range])
+            .into_iter()
+            .filter(|tokens| !tokens.is_empty())
+            .map(move |tokens| Item::new(tokens, classify_unmatched(tokens, is_whole_entry)))
     };
     let mut items = Vec::new();
     let mut index = 0;
@@ -154,16 +158,36 @@ fn merge_synonyms(segment: &[Token], names: Vec<NameSpan>) -> Vec<NameSpan> {
     merged
 }
 
-fn classify_unmatched(tokens: &[Token]) -> ItemKind {
-    let is_meaningful = |token: &Token| {
-        let letter_count = token.word.bytes().filter(u8::is_ascii_alphabetic).count();
-        token.word.starts_with("ci")
-            || letter_count >= MIN_WORD_LETTER_COUNT && !is_qualifier(&token.word)
-    };
-    if tokens
+/// Splits `tokens` before the first line of prose, as in "Velmorine Extract\nMade in France".
+fn split_before_prose(tokens: &[Token]) -> [&[Token]; 2] {
+    let index = tokens
         .iter()
-        .any(|token| token.bracket_depth == 0 && is_prose_word(&token.word))
-    {
+        .position(is_prose_token)
+        .and_then(|prose_index| {
+            tokens[..=prose_index]
+                .iter()
+                .rposition(|token| token.starts_line)
+        })
+        .unwrap_or_default();
+    tokens.split_at(index).into()
+}
+
+fn is_prose_token(token: &Token) -> bool {
+    token.bracket_depth == 0 && is_prose_word(&token.word)
+}
+
+/// `is_whole_entry` means that `tokens` fill the space after a separator, where "B12" is a name.
+fn classify_unmatched(tokens: &[Token], is_whole_entry: bool) -> ItemKind {
+    let is_meaningful = |token: &Token| {
+        let word = token.word.as_str();
+        let letter_count = word.bytes().filter(u8::is_ascii_alphabetic).count();
+        let is_abbreviation = is_whole_entry && letter_count > 0 && word.len() > 1;
+        let is_word = letter_count >= MIN_WORD_LETTER_COUNT || is_abbreviation;
+        word.starts_with("ci")
+            || is_whole_entry && is_color_index(word)
+            || is_word && !is_qualifier(word) && !is_remark_start(word)
+    };
+    if tokens.iter().any(is_prose_token) {
         ItemKind::Prose
     } else if tokens.iter().any(is_meaningful) {
         ItemKind::Unknown

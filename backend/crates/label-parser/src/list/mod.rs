@@ -32,16 +32,14 @@ pub fn extract_entries<'a>(
         let items = segments.iter().flat_map(|(segment, names)| {
             items::resolve_segment(library, segment, names.clone(), quality)
         });
-        let mut items = items::remove_noise(items.collect());
-        if quality == TextQuality::Damaged {
-            damage::recover_names(library, &mut items);
-        }
-        selection::select_list_items(&items)
+        let items = damage::recover_names(library, items::remove_noise(items.collect()), quality);
+        selection::select_list_items(&library.vocabulary, &items)
     };
 
     let mut items = select_items(TextQuality::Clean);
-    if damage::has_ocr_damage(&items) {
-        items = select_items(TextQuality::Damaged);
+    let quality = damage::assess_quality(&items);
+    if quality != TextQuality::Clean {
+        items = select_items(quality);
     }
     selection::is_plausible_list(&items).then(|| build_entries(library, text, &items))
 }

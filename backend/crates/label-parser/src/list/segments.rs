@@ -11,6 +11,7 @@ pub fn split_segments(tokens: &[Token]) -> impl Iterator<Item = &[Token]> {
 }
 
 pub fn repair_boundaries(matcher: &NameMatcher, text: &str, tokens: &mut Vec<Token>) {
+    restore_misread_letters(&matcher.library.vocabulary, text, tokens);
     split_merged_words(&matcher.library.vocabulary, text, tokens);
     if has_one_name_per_line(matcher, tokens) {
         for token in tokens
@@ -21,6 +22,37 @@ pub fn repair_boundaries(matcher: &NameMatcher, text: &str, tokens: &mut Vec<Tok
         }
     }
     join_split_names(matcher, tokens);
+}
+
+/// Restores an "l" that OCR read as punctuation, as in "Cety! Alcohol" and "Lano|in".
+fn restore_misread_letters(vocabulary: &Vocabulary, text: &str, tokens: &mut Vec<Token>) {
+    for mut token in std::mem::take(tokens) {
+        if let Some(previous) = tokens.last_mut()
+            && let Some(gap) = text[previous.span.end..token.span.start].strip_prefix(['!', '|'])
+            && gap.trim().is_empty()
+        {
+            let ending = if gap.is_empty() {
+                token.word.as_str()
+            } else {
+                ""
+            };
+            if vocabulary.is_inci_word(&format!("{}l{ending}", previous.word)) {
+                // "i" is a lookalike of "l", so the match is reported as a correction.
+                previous.word = format!("{}i{ending}", previous.word);
+                if gap.is_empty() {
+                    previous.span.end = token.span.end;
+                    continue;
+                }
+                previous.span.end += 1;
+                token.boundary = if token.starts_line {
+                    Boundary::Soft
+                } else {
+                    Boundary::Space
+                };
+            }
+        }
+        tokens.push(token);
+    }
 }
 
 /// Splits the words that OCR merges when it loses a bullet, such as "SALICYLATEGLYCERIN".
@@ -37,6 +69,8 @@ fn split_merged_words(vocabulary: &Vocabulary, text: &str, tokens: &mut Vec<Toke
             span: token.span.start + index..token.span.end,
             boundary: Boundary::Space,
             starts_line: false,
+            follows_ampersand: false,
+            is_at_line_end: std::mem::take(&mut token.is_at_line_end),
             bracket_depth: token.bracket_depth,
             heading: None,
         };
@@ -57,7 +91,7 @@ fn find_merge_index(vocabulary: &Vocabulary, word: &str) -> Option<usize> {
     (MIN_MERGED_WORD_LENGTH..=max_index).find(|index| {
         let (first, second) = word.split_at(*index);
         vocabulary.contains(first)
-            && vocabulary.contains(second)
+            && vocabulary.starts_any_name(second)
             && !vocabulary.is_rarely_last(first)
     })
 }

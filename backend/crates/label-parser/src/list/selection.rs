@@ -4,31 +4,39 @@
 //! prose clause and no "Ingredients" heading interrupts.
 
 use super::items::{Item, ItemKind};
-use crate::text::{Boundary, Heading};
+use crate::library::Vocabulary;
+use crate::text::{Boundary, Heading, Token};
 
 /// A block with this many ingredients is a list wherever it stands.
 const MIN_LIST_INGREDIENT_COUNT: usize = 5;
 const MAX_SINGLE_INGREDIENT_LIST_LENGTH: usize = 3;
 const MAX_PHRASE_TOKEN_COUNT: usize = 4;
+const MIN_NAME_WORD_LENGTH: usize = 3;
 
-pub fn select_list_items<'a>(items: &[Item<'a>]) -> Vec<Item<'a>> {
+pub fn select_list_items<'a>(vocabulary: &Vocabulary, items: &[Item<'a>]) -> Vec<Item<'a>> {
     let blocks = split_blocks(items);
     let max_ingredient_count = blocks
         .iter()
         .map(|block| count_ingredients(block))
         .max()
         .unwrap_or_default();
-    blocks
-        .into_iter()
-        .filter(|block| {
-            let ingredient_count = count_ingredients(block);
-            ingredient_count >= max_ingredient_count.min(MIN_LIST_INGREDIENT_COUNT)
-                || block.iter().any(|item| item.heading.is_some())
-                || ingredient_count > 1 && ingredient_count == block.len()
-        })
-        .flat_map(trim_block)
-        .copied()
-        .collect()
+    let mut selected = Vec::new();
+    for block in blocks {
+        let ingredient_count = count_ingredients(block);
+        // A name on its own line or before the list is often a product name or a feature.
+        let is_dense = match block {
+            [item] => !selected.is_empty() && !item.tokens[0].starts_line,
+            _ if selected.is_empty() => ingredient_count == block.len(),
+            _ => ingredient_count * 2 > block.len(),
+        };
+        if ingredient_count >= max_ingredient_count.min(MIN_LIST_INGREDIENT_COUNT)
+            || block.iter().any(|item| item.heading.is_some())
+            || is_dense
+        {
+            selected.extend(trim_block(vocabulary, block));
+        }
+    }
+    selected
 }
 
 fn split_blocks<'a, 'b>(items: &'a [Item<'b>]) -> Vec<&'a [Item<'b>]> {
@@ -40,7 +48,13 @@ fn split_blocks<'a, 'b>(items: &'a [Item<'b>]) -> Vec<&'a [Item<'b>]> {
         let is_title = is_feature_title(&clauses[index..]);
         let is_excluded = is_title || follows_title || is_prose(clause);
         if is_excluded || clause[0].heading == Some(Heading::ListStart) {
-            blocks.push(&items[block_start..clause_start]);
+            let may_end_list = is_excluded && block_start < clause_start;
+            let retained_count = if may_end_list {
+                count_items_before_prose_line(clause)
+            } else {
+                0
+            };
+            blocks.push(&items[block_start..clause_start + retained_count]);
             block_start = clause_start + if is_excluded { clause.len() } else { 0 };
         }
         clause_start += clause.len();
@@ -52,6 +66,15 @@ fn split_blocks<'a, 'b>(items: &'a [Item<'b>]) -> Vec<&'a [Item<'b>]> {
 
 fn is_same_clause(_: &Item, next: &Item) -> bool {
     next.boundary < Boundary::Colon
+}
+
+/// OCR reads commas as periods, so a list can end in a clause such as "Parfum\nMade in France".
+fn count_items_before_prose_line(clause: &[Item]) -> usize {
+    clause
+        .iter()
+        .position(|item| item.kind == ItemKind::Prose)
+        .filter(|index| clause[*index].tokens[0].starts_line)
+        .unwrap_or_default()
 }
 
 fn is_prose(clause: &[Item]) -> bool {
@@ -83,11 +106,13 @@ fn is_feature_title(clauses: &[&[Item]]) -> bool {
 }
 
 /// Removes the text around the list. Unknown entries at either end of the list stay.
-fn trim_block<'a, 'b>(block: &'a [Item<'b>]) -> &'a [Item<'b>] {
-    let is_ingredient = |item: &Item| item.get_match().is_some();
+fn trim_block<'a, 'b>(vocabulary: &Vocabulary, block: &'a [Item<'b>]) -> &'a [Item<'b>] {
+    let is_entry = |item: &Item| {
+        item.get_match().is_some() || item.kind == ItemKind::Unknown && item.heading.is_some()
+    };
     let (Some(mut first), Some(mut last)) = (
-        block.iter().position(is_ingredient),
-        block.iter().rposition(is_ingredient),
+        block.iter().position(is_entry),
+        block.iter().rposition(is_entry),
     ) else {
         return &[];
     };
@@ -98,28 +123,38 @@ fn trim_block<'a, 'b>(block: &'a [Item<'b>]) -> &'a [Item<'b>] {
             || has_period_separators && item.boundary == Boundary::Sentence
     };
 
-    let has_heading = block[0].heading.is_some();
-    while first > 0 && is_possible_name(&block[first - 1], block[first].boundary) {
+    let is_name_word = |token: &Token| {
+        token.word.len() >= MIN_NAME_WORD_LENGTH && vocabulary.is_inci_word(&token.word)
+    };
+    let ends_like_name = |item: &Item| item.tokens.last().is_some_and(is_name_word);
+
+    while first > 0 {
+        let (previous, current) = (&block[first - 1], &block[first]);
         // A title has no separator after it.
-        let follows_title =
-            block[first].boundary == Boundary::Soft && block[first].tokens[0].starts_line;
-        if !has_heading && (follows_title || !continues_list(&block[first])) {
+        let follows_title = current.boundary == Boundary::Soft && current.tokens[0].starts_line;
+        let is_adjacent = block[0].heading.is_some() || !follows_title && continues_list(current);
+        if !is_adjacent || !is_possible_name(previous, current.boundary, ends_like_name(previous)) {
             break;
         }
         first -= 1;
     }
-    while block.get(last + 1).is_some_and(|next| {
-        is_possible_name(next, next.boundary) && (continues_list(next) || next.heading.is_some())
-    }) {
+    while let Some(next) = block.get(last + 1) {
+        let starts_like_name = is_name_word(&next.tokens[0]);
+        let is_adjacent = continues_list(next) || starts_like_name || ends_like_name(next);
+        if !is_adjacent || !is_possible_name(next, next.boundary, starts_like_name) {
+            break;
+        }
         last += 1;
     }
     &block[first..=last]
 }
 
-/// A short phrase that a separator joins to the list may be a name: "Skin Renewal Complex".
-fn is_possible_name(item: &Item, boundary: Boundary) -> bool {
+/// Prose that a separator joins to the list may be a name ("Skin Renewal Complex"), or may contain
+/// one if the word beside the separator occurs in the library.
+fn is_possible_name(item: &Item, boundary: Boundary, has_name_word: bool) -> bool {
     item.kind == ItemKind::Unknown
-        || boundary == Boundary::Separator && item.tokens.len() <= MAX_PHRASE_TOKEN_COUNT
+        || boundary == Boundary::Separator
+            && (has_name_word || item.tokens.len() <= MAX_PHRASE_TOKEN_COUNT)
 }
 
 /// Rejects other text that happens to name an ingredient, such as a shopping list with milk on it.

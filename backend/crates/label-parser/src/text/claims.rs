@@ -1,8 +1,10 @@
-//! Removes claims that name absent ingredients: "without parabens", "fragrance-free".
+//! Removes claims, which add no ingredient: "without parabens", "fragrance-free", "fair trade".
 
 use std::ops::Range;
 
-use super::keywords::is_conjunction;
+use super::keywords::{
+    is_claim_subject, is_conjunction, is_descriptor, is_standalone_name, is_water,
+};
 use super::{Boundary, Token};
 
 /// Maximum number of words in an enumeration such as "parabens, mineral oil or fragrance".
@@ -39,17 +41,25 @@ fn match_claim(tokens: &[Token], index: usize) -> Option<Range<usize>> {
         .get(index + 1)
         .filter(|token| token.boundary < Boundary::Separator);
     let next_word = next.map_or("", |token| token.word.as_str());
+    let starts_sentence = tokens[index].boundary == Boundary::Sentence;
+    let precedes_colon = tokens
+        .get(index + 1)
+        .is_some_and(|token| token.boundary == Boundary::Colon);
     let end = match (tokens[index].word.as_str(), next_word) {
         ("free", "from" | "of")
         | ("not" | "t" | "never", "contain" | "contains")
+        | ("formulated" | "made", "without")
+        | ("allergic" | "sensitive", "to")
         | ("contains", "no") => find_claim_end(tokens, index + 2, true),
         ("without" | "sans" | "ohne", _) => find_claim_end(tokens, index + 1, true),
+        ("not", _) if precedes_colon => find_claim_end(tokens, index + 1, true),
+        ("sin", _) if starts_sentence => find_claim_end(tokens, index + 1, false),
         // OCR noise can read as "no", so it covers an enumeration only at the start of a sentence.
-        ("no", word) if !word.is_empty() => find_claim_end(
-            tokens,
-            index + 1,
-            tokens[index].boundary == Boundary::Sentence,
-        ),
+        ("no", word) if !word.is_empty() || starts_sentence && precedes_colon => {
+            find_claim_end(tokens, index + 1, starts_sentence)
+        }
+        (first, second) if is_descriptor(first, second) => index + 2,
+        ("free", "shipping" | "delivery" | "returns" | "samples" | "fatty") => return None,
         ("free", _) => return Some(find_suffix_claim_start(tokens, index)..index + 1),
         _ => return None,
     };
@@ -71,13 +81,22 @@ fn find_claim_end(tokens: &[Token], start: usize, spans_separators: bool) -> usi
             return false;
         }
         // No claim lists water, and most ingredient lists start with it.
-        if token.boundary == Boundary::Sentence || matches!(token.word.as_str(), "aqua" | "water") {
+        if token.boundary == Boundary::Sentence || is_water(&token.word) {
             return true;
+        }
+        // A plural completes a name, so the line after it needs a separator or a conjunction.
+        let follows_plural =
+            tokens[index - 1].word.ends_with('s') && token.boundary == Boundary::Soft;
+        if follows_plural && token.starts_line && !is_column {
+            return !is_joined(token);
         }
         let may_end = if token.boundary >= Boundary::Separator {
             !spans_separators
         } else {
-            token.starts_line && !is_column
+            let ends_sentence = tokens
+                .get(index + 1)
+                .is_none_or(|next| next.boundary == Boundary::Sentence);
+            token.starts_line && !is_column && !ends_sentence
         };
         may_end && !has_conjunction_ahead(&tokens[index..])
     };
@@ -91,7 +110,12 @@ fn has_conjunction_ahead(tokens: &[Token]) -> bool {
         .iter()
         .take(MAX_ENUMERATION_WORD_COUNT)
         .take_while(|token| token.boundary < Boundary::Sentence)
-        .any(|token| is_conjunction(&token.word))
+        .any(is_joined)
+}
+
+/// Whether `token` is a conjunction, or follows a symbol that stands for one.
+fn is_joined(token: &Token) -> bool {
+    is_conjunction(&token.word) || token.follows_ampersand
 }
 
 /// Returns the start of "mineral oil free" or "paraben, lanolin and fragrance free".
@@ -103,17 +127,26 @@ fn find_suffix_claim_start(tokens: &[Token], free_index: usize) -> usize {
             || token.starts_line && *index < free_index
             || token.bracket_depth > tokens[index.saturating_sub(1)].bracket_depth
     };
-    let phrase_start = indexes
-        .clone()
-        .find(starts_phrase)
-        .unwrap_or(free_index.saturating_sub(1));
+    let subject_index = free_index.saturating_sub(1);
+    let phrase_start = indexes.clone().find(starts_phrase).unwrap_or(subject_index);
     let is_enumeration = tokens[phrase_start..free_index]
         .iter()
-        .any(|token| is_conjunction(&token.word));
-    indexes
-        .find(|index| tokens[*index].boundary == Boundary::Sentence || tokens[*index].starts_line)
-        .filter(|index| is_enumeration && tokens[*index].heading.is_none())
-        .map_or(phrase_start, |sentence_start| {
-            sentence_start.min(phrase_start)
-        })
+        .any(|token| is_joined(token) || token.boundary == Boundary::Slash);
+    let starts_sentence = |token: &Token| {
+        token.boundary == Boundary::Sentence
+            || token.starts_line && token.boundary != Boundary::Separator
+    };
+    let starts_list = |token: &Token| token.heading.is_some() || is_water(&token.word);
+    let enumeration_start = indexes
+        .find(|index| starts_sentence(&tokens[*index]))
+        .filter(|index| is_enumeration && !starts_list(&tokens[*index]));
+    let qualifies_name = tokens.get(free_index + 1).is_some_and(|next| {
+        next.boundary == Boundary::Space
+            && (enumeration_start.is_none() || is_standalone_name(&next.word))
+    });
+    // The other words are names in "Beeswax and Phthalate-Free Fragrance" and "Parfum Cruelty Free".
+    if is_claim_subject(&tokens[subject_index].word) && (qualifies_name || !is_enumeration) {
+        return subject_index.max(phrase_start);
+    }
+    enumeration_start.map_or(phrase_start, |start| start.min(phrase_start))
 }

@@ -15,7 +15,10 @@ pub enum Heading {
 }
 
 /// Removes the words of each heading and records the heading on the token that follows.
-pub fn extract_headings(tokens: Vec<Token>) -> Vec<Token> {
+pub fn extract_headings(mut tokens: Vec<Token>) -> Vec<Token> {
+    for token in tokens.iter_mut().filter(|token| is_section_title(token)) {
+        token.boundary = Boundary::Sentence;
+    }
     let mut output: Vec<Token> = Vec::with_capacity(tokens.len());
     let mut remaining = tokens.into_iter();
     while let Some(first) = remaining.as_slice().first() {
@@ -43,6 +46,7 @@ fn match_heading(tokens: &[Token]) -> Option<(Heading, usize)> {
     let first = tokens.first()?;
     let next = tokens.get(1);
     let next_word = next.map_or("", |token| token.word.as_str());
+    let third_word = tokens.get(2).map_or("", |token| token.word.as_str());
     let starts_phrase = first.boundary > Boundary::Space;
     let ends_phrase = next.is_none_or(|token| token.boundary > Boundary::Space);
     let precedes_colon = next.is_some_and(|token| token.boundary == Boundary::Colon);
@@ -52,6 +56,15 @@ fn match_heading(tokens: &[Token]) -> Option<(Heading, usize)> {
         ("may", "contain" | "contains") | ("peut", "contenir") | ("puede", "contener") => {
             Some((Heading::MayContain, 2))
         }
+        ("may", "also") if third_word == "contain" => Some((Heading::MayContain, 3)),
+        ("non", "medicinal") if is_list_noun(third_word) => Some((Heading::Continuation, 3)),
+        ("ingredients", "non") if third_word == "medicinaux" => Some((Heading::Continuation, 3)),
+        ("ingredients" | "ingredientes", "inactifs" | "inactivos") => {
+            Some((Heading::Continuation, 2))
+        }
+        ("full" | "complete", noun) if starts_phrase && is_list_noun(noun) => {
+            Some((Heading::ListStart, 2 + usize::from(third_word == "list")))
+        }
         ("active" | "medicinal", noun) if starts_phrase && is_list_noun(noun) => {
             Some((Heading::ListStart, 2))
         }
@@ -60,12 +73,26 @@ fn match_heading(tokens: &[Token]) -> Option<(Heading, usize)> {
         ("inactive" | "inactives" | "contains", _) if precedes_colon => {
             Some((Heading::Continuation, 1))
         }
-        (noun, "list") if starts_phrase && is_list_noun(noun) => Some((Heading::ListStart, 2)),
+        (noun, "list" | "actifs" | "activos" | "medicinaux")
+            if starts_phrase && is_list_noun(noun) =>
+        {
+            Some((Heading::ListStart, 2))
+        }
+        ("ingredients", "aqua" | "water") => Some((Heading::ListStart, 1)),
         (noun, _) if (precedes_colon || starts_phrase && !precedes_prose) && is_list_noun(noun) => {
             Some((Heading::ListStart, 1))
         }
         _ => None,
     }
+}
+
+/// The sections of a Drug Facts panel have no period between them.
+fn is_section_title(token: &Token) -> bool {
+    token.starts_line
+        && matches!(
+            token.word.as_str(),
+            "use" | "uses" | "warnings" | "directions"
+        )
 }
 
 /// The edit distance covers OCR errors and the French, Spanish and Italian spellings.

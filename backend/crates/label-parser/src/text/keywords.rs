@@ -12,9 +12,11 @@ pub fn is_prose_word(word: &str) -> bool {
             | "hydrates" | "soothes" | "moisturizes" | "nourishes" | "brightens" | "smooths"
             | "skin" | "hair" | "lips" | "eyes" | "face" | "look" | "appearance" | "wrinkles"
             | "apply" | "use" | "uses" | "rinse" | "avoid" | "keep" | "store" | "massage"
-            | "directions" | "warning" | "warnings" | "caution" | "questions"
-            | "made" | "distributed" | "manufactured" | "formulated" | "tested"
+            | "directions" | "warning" | "warnings" | "caution" | "questions" | "read" | "show"
+            | "made" | "dist" | "distributed" | "manufactured" | "formulated" | "tested"
             | "product" | "products" | "ingredient" | "ingredients"
+            | "component" | "components" | "occurring" | "farming" | "issu" | "issus"
+            | "dermatologist" | "lot" | "exp" | "www"
     )
 }
 
@@ -26,8 +28,52 @@ pub fn is_qualifier(word: &str) -> bool {
         "organic" | "certified" | "natural" | "pure" | "wildcrafted" | "virgin" | "extra" | "raw"
             | "unrefined" | "cold" | "pressed" | "purified" | "deionized" | "distilled"
             | "filtered" | "vegan" | "usp" | "nano" | "non" | "micronized" | "purpose"
-            | "sunscreen"
+            | "purposes" | "sunscreen" | "refined" | "expeller" | "sustainable" | "fairtrade"
+            | "contains"
     )
+}
+
+/// Word pairs that give the origin of an ingredient or its purpose on a Drug Facts panel.
+pub fn is_descriptor(first: &str, second: &str) -> bool {
+    matches!(
+        (first, second),
+        ("plant" | "vegetable" | "naturally", "derived" | "based")
+            | (
+                "wild" | "sustainably" | "ethically",
+                "harvested" | "crafted" | "sourced"
+            )
+            | (
+                "food" | "cosmetic" | "medical" | "pharmaceutical" | "therapeutic",
+                "grade"
+            )
+            | ("fair", "trade")
+            | ("non", "gmo")
+            | ("skin" | "lip", "protectant" | "lightener")
+            | ("acne", "treatment" | "medication")
+            | ("external" | "topical", "analgesic")
+            | ("anti", "itch" | "dandruff")
+    )
+}
+
+/// Words that form a claim with "free" on their own, unlike the "oil" of "mineral oil free".
+pub fn is_claim_subject(word: &str) -> bool {
+    matches!(
+        word,
+        "cruelty"
+            | "gluten"
+            | "gmo"
+            | "hexane"
+            | "paraben"
+            | "phthalate"
+            | "preservative"
+            | "silicone"
+            | "sulfate"
+            | "dye"
+    )
+}
+
+pub fn is_water(word: &str) -> bool {
+    matches!(word, "aqua" | "water")
 }
 
 pub fn is_conjunction(word: &str) -> bool {
@@ -60,7 +106,7 @@ pub fn is_combining_name(word: &str) -> bool {
     matches!(word, "alcohol" | "glycol" | "pca")
 }
 
-/// Names that keep their meaning after any unrecognized word.
+/// Names that keep their meaning beside any unrecognized word.
 pub fn is_standalone_name(word: &str) -> bool {
     matches!(word, "aqua" | "parfum" | "fragrance")
 }

@@ -3,7 +3,7 @@
 use super::keywords::is_color_index;
 use super::words::Word;
 
-const UNITS: [&str; 7] = ["ppm", "ppb", "mg", "ml", "iu", "oz", "percent"];
+const UNITS: [&str; 8] = ["ppm", "ppb", "mg", "ml", "iu", "fl", "oz", "percent"];
 const ABBREVIATIONS: [&str; 8] = ["st", "ext", "var", "v", "ssp", "subsp", "vit", "veg"];
 
 /// Words to remove, starting at the current one.
@@ -29,7 +29,10 @@ pub fn normalize_notation(mut words: Vec<Word>, final_gap: &str) -> Vec<Word> {
                 includes_next_gap: true,
             })
         } else {
-            match_amount(words, final_gap).or_else(|| match_color_prefix(words))
+            match_amount(words, final_gap)
+                .or_else(|| match_purpose(words))
+                .or_else(|| match_color_prefix(words))
+                .or_else(|| match_html_entity(&words[0]))
         };
         let Some(removal) = removal else {
             output.extend(remaining.next());
@@ -50,7 +53,14 @@ pub fn normalize_notation(mut words: Vec<Word>, final_gap: &str) -> Vec<Word> {
 
 fn remove_abbreviation_periods(words: &mut [Word]) {
     for index in 1..words.len() {
-        if ABBREVIATIONS.contains(&words[index - 1].text.as_str()) && words[index].gap.trim() == "."
+        let previous = words[index - 1].text.as_str();
+        let is_color_index_prefix = match (previous, words[index].text.as_str()) {
+            ("c", "i" | "l") => true,
+            ("i" | "l" | "ci", number) => is_color_index(number),
+            _ => false,
+        };
+        if (is_color_index_prefix || ABBREVIATIONS.contains(&previous))
+            && words[index].gap.trim() == "."
         {
             words[index].gap = " ".into();
         }
@@ -131,17 +141,41 @@ fn match_amount(words: &[Word], final_gap: &str) -> Option<Removal> {
     })
 }
 
+/// Matches the purpose column of a Drug Facts row: "Menthol 1%.....Pain reliever".
+fn match_purpose(words: &[Word]) -> Option<Removal> {
+    const MAX_PURPOSE_WORD_COUNT: usize = 6;
+    let gap = &words[0].gap;
+    if !gap.contains('%') || !gap.contains("..") || gap.contains('\n') {
+        return None;
+    }
+    let word_count = (1..words.len().min(MAX_PURPOSE_WORD_COUNT + 1))
+        .take_while(|index| !words[*index].gap.contains(['%', ',', ':']))
+        .find(|index| words[*index].gap.contains('\n'))?;
+    Some(Removal {
+        word_count,
+        includes_next_gap: false,
+    })
+}
+
 /// Matches the optional parts of a US color name: "FD&C Yellow No. 5" equals "Yellow 5".
 fn match_color_prefix(words: &[Word]) -> Option<Removal> {
     let [word, next, ..] = words else { return None };
     let word_count = match (word.text.as_str(), next.text.as_str()) {
         ("fd" | "d", "c") => 2,
-        ("fdc", _) => 1,
+        ("fdc", _) | ("al" | "aluminum" | "ba" | "barium" | "ca" | "calcium", "lake") => 1,
         ("no" | "n", _) if next.is_number() => 1,
         _ => return None,
     };
     Some(Removal {
         word_count,
         includes_next_gap: true,
+    })
+}
+
+/// Matches the "&amp;" and "&nbsp;" that some web pages fail to decode.
+fn match_html_entity(word: &Word) -> Option<Removal> {
+    (word.gap.ends_with('&') && matches!(word.text.as_str(), "amp" | "nbsp")).then_some(Removal {
+        word_count: 1,
+        includes_next_gap: false,
     })
 }

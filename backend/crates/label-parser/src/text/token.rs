@@ -19,6 +19,9 @@ pub struct Token {
     /// What separates this token from the previous one.
     pub boundary: Boundary,
     pub starts_line: bool,
+    pub follows_ampersand: bool,
+    /// Whether the line ends directly after the word, so that the photo may have clipped it.
+    pub is_at_line_end: bool,
     /// Number of enclosing annotations, such as the "(Coconut)" of "Cocos Nucifera (Coconut) Oil".
     pub bracket_depth: usize,
     /// The heading directly before this token.
@@ -34,6 +37,8 @@ pub fn tokenize(text: &str) -> Vec<Token> {
         .map(|word| Token {
             boundary: classify_gap(&word.gap),
             starts_line: count_line_breaks(&word.gap) > 0,
+            follows_ampersand: word.gap.contains('&'),
+            is_at_line_end: is_line_end(&text[word.span.end..]),
             bracket_depth: 0,
             heading: word.gap.contains("+/-").then_some(Heading::MayContain),
             word: word.text,
@@ -55,6 +60,13 @@ pub fn build_key<'a>(tokens: impl IntoIterator<Item = &'a Token>) -> String {
         .into_iter()
         .map(|token| token.word.as_str())
         .collect()
+}
+
+fn is_line_end(remaining_text: &str) -> bool {
+    matches!(
+        remaining_text.bytes().find(|byte| *byte != b' '),
+        None | Some(b'\n' | b'\r')
+    )
 }
 
 /// Returns the word range of each bracket pair. OCR confuses bracket shapes, so any two pair up.

@@ -11,6 +11,10 @@ const SPELLING_VARIANTS: [(&str, &str); 3] = [
     ("lysed", "lyzed"),
 ];
 
+/// Cyrillic letters that OCR returns for the Latin letters of the same shape.
+const CYRILLIC_HOMOGLYPHS: &str = "АВЕКМНОРСТУХаеорсух";
+const LATIN_HOMOGLYPHS: &str = "ABEKMHOPCTYXaeopcyx";
+
 const BULLETS: &str = "•·●∙⋅▪■◦○・‧♦◆«»";
 
 pub struct Word {
@@ -97,6 +101,7 @@ fn transliterate_punctuation(character: char) -> &'static str {
 fn normalize_word(word: &str) -> String {
     let mut normalized: String = word
         .chars()
+        .map(replace_homoglyph)
         .filter_map(deunicode_char)
         .flat_map(str::chars)
         .filter(char::is_ascii_alphanumeric)
@@ -108,4 +113,15 @@ fn normalize_word(word: &str) -> String {
         }
     }
     normalized
+}
+
+fn replace_homoglyph(character: char) -> char {
+    if character.is_ascii() {
+        return character;
+    }
+    CYRILLIC_HOMOGLYPHS
+        .chars()
+        .zip(LATIN_HOMOGLYPHS.chars())
+        .find_map(|(cyrillic, latin)| (cyrillic == character).then_some(latin))
+        .unwrap_or(character)
 }

@@ -1,6 +1,8 @@
 //! Spelling corrections, and the names that must not be corrected.
 
-use crate::support::{UNKNOWN, test_labels};
+use label_parser::IngredientLibrary;
+
+use crate::support::{LIBRARY, UNKNOWN, parse_names, test_labels};
 
 test_labels! {
     corrects_ocr_substitutions: "Aqua, Ethylhexyiglycerin, Partum, Cl 19140"
@@ -31,4 +33,46 @@ test_labels! {
         => ["Aqua", "Hydrogenated Coco-Glycerides", "Squalane", "Phenoxyethanol", "Talc"];
     recovers_no_names_in_clean_text: "Aqua, Squalane, Enoxyethanol, Talc"
         => ["Aqua", "Squalane", UNKNOWN, "Talc"];
+    corrects_a_first_letter_of_similar_shape: "Aqua, Ceraniol"
+        => ["Aqua", "Geraniol"];
+    never_splits_a_misspelling_into_another_name: "Aqua Glycerin Niacinimide Talc"
+        => ["Aqua", "Glycerin", "Niacinamide", "Talc"];
+}
+
+/// Each is a few edits away from the name of another ingredient.
+const CONFUSABLE_NAMES: [&str; 8] = [
+    "Simethicone",
+    "Citronellol",
+    "Thioglycolic Acid",
+    "Diazolidinyl Urea",
+    "Diethanolamine",
+    "Propylparaben",
+    "Sucralose",
+    "Castanea Sativa Seed Extract",
+];
+
+fn build_library_without_confusable_names() -> IngredientLibrary {
+    let mut ingredients = LIBRARY.ingredients().to_vec();
+    ingredients.retain(|ingredient| !CONFUSABLE_NAMES.contains(&ingredient.inci.as_str()));
+    IngredientLibrary::new(ingredients)
+}
+
+#[test]
+fn keeps_an_unlisted_name_unknown_in_clean_text() {
+    let library = build_library_without_confusable_names();
+
+    for name in CONFUSABLE_NAMES {
+        let names = parse_names(&library, &format!("Aqua, {name}, Talc"));
+        assert_eq!(names, ["Aqua", UNKNOWN, "Talc"], "name={name}");
+    }
+}
+
+#[test]
+fn keeps_an_unlisted_name_unknown_in_damaged_text() {
+    let library = build_library_without_confusable_names();
+
+    for name in CONFUSABLE_NAMES {
+        let names = parse_names(&library, &format!("Aqua,\nPartum, {name},\nTalc"));
+        assert_eq!(names, ["Aqua", "Parfum", UNKNOWN, "Talc"], "name={name}");
+    }
 }

@@ -1,5 +1,6 @@
 mod corrections;
 mod entries;
+mod ocr;
 mod properties;
 mod separators;
 mod support;

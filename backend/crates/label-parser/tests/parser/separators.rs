@@ -39,4 +39,10 @@ test_labels! {
         => ["Talc", "CI 77491", "CI 77492"];
     reads_us_color_names: "Aqua, FD&C Yellow No. 5, Ext. D&C Violet No. 2"
         => ["Aqua", "CI 19140", "CI 60730"];
+    reads_a_color_index_with_periods: "Talc, C.I. 77491"
+        => ["Talc", "CI 77491"];
+    ignores_the_metal_of_a_lake: "Talc, FD&C Blue #1 Al Lake"
+        => ["Talc", "CI 42090"];
+    ignores_html_entities: "Aqua,&nbsp;Limonene &amp; Parfum"
+        => ["Aqua", "Limonene", "Parfum"];
 }

@@ -33,4 +33,54 @@ test_labels! {
         => ["Zinc Oxide", "Aqua", "Talc"];
     keeps_unknown_entries_at_both_ends: "Velmorine, Aqua, Glycerin, Skin Renewal Complex"
         => [UNKNOWN, "Aqua", "Glycerin", UNKNOWN];
+    keeps_the_name_before_a_claim: "Aqua, Glycerin, Fragrance Cruelty Free"
+        => ["Aqua", "Glycerin", "Parfum"];
+    keeps_the_line_before_a_claim: "Aqua, Glycerin,\nLanolin, Fragrance, Vegan and Cruelty Free"
+        => ["Aqua", "Glycerin", "Lanolin", "Parfum"];
+    keeps_the_names_around_a_free_adjective: "Squalane, Lanolin and Phthalate-Free Fragrance"
+        => ["Squalane", "Lanolin", "Parfum"];
+    keeps_the_name_before_free_shipping: "Aqua, Fragrance\nFree shipping on orders"
+        => ["Aqua", "Parfum"];
+    keeps_a_list_with_a_conjunction_after_a_claim: "Without parabens, sulfates\nGlycerin, Lanolin and Parfum"
+        => ["Glycerin", "Lanolin", "Parfum"];
+    skips_an_enumeration_with_an_ampersand: "Aqua, Glycerin. Lanolin, fragrance & paraben free"
+        => ["Aqua", "Glycerin"];
+    skips_an_enumeration_with_a_slash: "Aqua, Glycerin. Fragrance/Paraben Free"
+        => ["Aqua", "Glycerin"];
+    skips_an_enumeration_after_not: "Aqua, Glycerin. What is not: Fragrance, Lanolin, Talc"
+        => ["Aqua", "Glycerin"];
+    skips_a_spanish_claim: "Agua, Glicerina. Sin perfume, sin alcohol."
+        => ["Aqua", "Glycerin"];
+    skips_an_allergy_warning: "Aqua, Glycerin. Do not use if allergic to talc, lanolin or retinol."
+        => ["Aqua", "Glycerin"];
+    skips_the_purposes_of_a_drug_facts_panel: "Active ingredients\nPetrolatum 41%....Skin protectant\nDimethicone 1%....Skin protectant\nInactive ingredients lanolin"
+        => ["Petrolatum", "Dimethicone", "Lanolin"];
+    skips_any_purpose_after_a_dot_leader: "Menthol 1%....Relief for the lips\nPhenol 0.4%....Relief for the skin\nInactive ingredients talc"
+        => ["Menthol", "Phenol", "Talc"];
+    skips_the_wrapped_last_word_of_a_claim: "Aqua, Glycerin. Made without talc or added\nfragrance."
+        => ["Aqua", "Glycerin"];
+    skips_drug_facts_sections_without_periods: "Active ingredient\nZinc Oxide 20%\nDirections • apply daily\nInactive ingredients talc"
+        => ["Zinc Oxide", "Talc"];
+    keeps_an_unknown_active_ingredient: "Active ingredient: Velmorazole 1%. Avoid eyes. Inactive ingredients: water, talc"
+        => [UNKNOWN, "Aqua", "Talc"];
+    keeps_an_unknown_entry_before_an_address: "Aqua, Talc, Velmorine Complex\nDistributed by Acme Labs"
+        => ["Aqua", "Talc", UNKNOWN];
+    keeps_a_name_inside_prose_as_unknown: "Daily cream for dry skin Lanolin, Talc, Mica"
+        => [UNKNOWN, "Talc", "Mica"];
+    keeps_an_abbreviation_as_unknown: "Aqua, Q99, Talc"
+        => ["Aqua", UNKNOWN, "Talc"];
+    reads_a_name_before_a_lot_number: "Aqua, Coumarin LOT 4A221"
+        => ["Aqua", "Coumarin"];
+    reads_fragrance_before_any_text: "Aqua, Fragrance Acme Labs"
+        => ["Aqua", "Parfum", UNKNOWN];
+    reads_an_allergen_in_a_footnote: "Aqua, Glycerin. *Occurring in the oil: Linalool"
+        => ["Aqua", "Glycerin", "Linalool"];
+    reads_a_bilingual_heading: "Non-medicinal ingredients / Ingrédients non médicinaux : Aqua, Talc"
+        => ["Aqua", "Talc"];
+    reads_a_heading_without_punctuation: "Daily Cream Ingredients Water, Talc"
+        => ["Aqua", "Talc"];
+    reads_a_full_list_heading: "Full Ingredient List Glycerin, Talc"
+        => ["Glycerin", "Talc"];
+    reads_a_may_also_contain_heading: "Talc, May also contain: Mica"
+        => ["Talc", "Mica"];
 }

@@ -21,4 +21,12 @@ test_labels! {
         => ["Cocos Nucifera Oil", "Zinc Oxide"];
     lists_a_repeated_ingredient_once: "Aqua, Glycerin,\nGlycerin, Parfum"
         => ["Aqua", "Glycerin", "Parfum"];
+    reads_an_unbracketed_common_name: "Aqua, Arachis Hypogaea Peanut Oil"
+        => ["Aqua", "Arachis Hypogaea Oil"];
+    keeps_a_bracketed_plant_part: "Aqua, Vitis Vinifera (Grape Seed) Extract"
+        => ["Aqua", "Vitis Vinifera Seed Extract"];
+    reads_an_essential_oil_by_its_oil_name: "Aqua, Peppermint Essential Oil"
+        => ["Aqua", "Mentha Piperita Oil"];
+    ignores_origin_descriptors: "Fair Trade Shea Butter, Plant-Derived Squalane, Medical Grade Lanolin"
+        => ["Butyrospermum Parkii Butter", "Squalane", "Lanolin"];
 }
