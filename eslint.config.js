@@ -34,6 +34,7 @@ module.exports = defineConfig([
     '**/dist/',
     '**/.expo/',
     'backend/',
+    'mobile/dev/public/',
     'mobile/{android,ios}/',
     'mobile/lib/api/schema.d.ts',
   ]),

@@ -20,6 +20,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.capture.ts', timeout: 600_000 },
+    { name: 'bench', testMatch: '*.bench.ts', workers: 1 },
   ],
   use: {
     baseURL: APP_URL,

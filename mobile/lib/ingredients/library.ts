@@ -3,7 +3,6 @@ import type { Ingredient } from './types';
 
 /** Returns the library, most frequently used ingredients first. */
 export function getIngredients(): readonly Ingredient[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- A static import would evaluate the library at launch.
   return require('@data/ingredients.json') as Ingredient[];
 }
 
