@@ -142,3 +142,54 @@ impl Measurements {
         .collect()
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const GOOD_PHOTO: Measurements = Measurements {
+        eye_distance: 150.0,
+        head_angle_degrees: 4.0,
+        sharpness: 0.7,
+        highlight_level: 170.0,
+        clipped_fraction: 0.0,
+        white_fraction: 0.0,
+        chroma: 45.0,
+        visible_fraction: 0.9,
+    };
+
+    #[test]
+    fn a_turned_head_is_measured_with_a_warning() {
+        let photo = Measurements {
+            head_angle_degrees: 30.0,
+            ..GOOD_PHOTO
+        };
+
+        assert_eq!(photo.find_unusable_reason(), None);
+        assert_eq!(photo.list_warnings(), [QualityWarning::NonFrontalPose]);
+    }
+
+    #[test]
+    fn a_profile_is_unusable() {
+        let photo = Measurements {
+            head_angle_degrees: 70.0,
+            ..GOOD_PHOTO
+        };
+
+        assert_eq!(
+            photo.find_unusable_reason(),
+            Some(UnusableReason::FaceTurnedAway)
+        );
+    }
+
+    #[test]
+    fn a_nearly_black_photo_is_too_dark_rather_than_monochrome() {
+        let photo = Measurements {
+            highlight_level: 8.0,
+            chroma: 1.0,
+            ..GOOD_PHOTO
+        };
+
+        assert_eq!(photo.find_unusable_reason(), Some(UnusableReason::TooDark));
+    }
+}

@@ -1,5 +1,7 @@
 //! Decodes the output of the BlazeFace short-range detector.
 
+use std::f32::consts::{FRAC_PI_2, PI};
+
 use image::RgbImage;
 use tract_core::prelude::TractResult;
 
@@ -13,6 +15,11 @@ const ANCHOR_GRIDS: [(usize, usize); 2] = [(16, 2), (8, 6)];
 const VALUES_PER_ANCHOR: usize = 16;
 /// Boxes that overlap by more than this intersection over union show the same face.
 const MERGE_IOU: f32 = 0.3;
+/// Rotations in radians. The detector misplaces the eyes of a face that is not roughly upright,
+/// such as that of a client on a treatment bed.
+const SEARCH_ANGLES: [f32; 4] = [0.0, FRAC_PI_2, -FRAC_PI_2, PI];
+/// Upright faces usually exceed this probability; sideways and inverted faces stay below it.
+const UPRIGHT_PROBABILITY: f32 = 0.88;
 
 /// A square around a face.
 #[derive(Clone, Copy, Default)]
@@ -28,8 +35,26 @@ struct Candidate {
     probability: f32,
 }
 
-/// Returns the faces whose roll is near `angle` radians, most probable first.
-pub fn detect_faces(network: &Network, image: &RgbImage, angle: f32) -> TractResult<Vec<FaceBox>> {
+/// Returns the faces in the rotation of `image` that has the most probable one.
+pub fn detect_faces(network: &Network, image: &RgbImage) -> TractResult<Vec<FaceBox>> {
+    let (mut best_candidates, mut best_probability) = (Vec::new(), 0.0);
+    for angle in SEARCH_ANGLES {
+        let candidates = find_candidates(network, image, angle)?;
+        let probability = candidates
+            .iter()
+            .map(|candidate| candidate.probability)
+            .fold(0.0, f32::max);
+        if probability > best_probability {
+            (best_candidates, best_probability) = (candidates, probability);
+        }
+        if probability > UPRIGHT_PROBABILITY {
+            break;
+        }
+    }
+    Ok(merge_candidates(best_candidates))
+}
+
+fn find_candidates(network: &Network, image: &RgbImage, angle: f32) -> TractResult<Vec<Candidate>> {
     let size = Point::new(image.width() as f32, image.height() as f32);
     let crop = Crop::square(INPUT_SIZE, size * 0.5, size.x.max(size.y), angle);
     let prediction = network.run_inference(image, &crop)?;
@@ -49,9 +74,8 @@ pub fn detect_faces(network: &Network, image: &RgbImage, angle: f32) -> TractRes
                 },
                 probability: 1.0 / (1.0 + (-logit).exp()),
             }
-        })
-        .collect();
-    Ok(merge_candidates(candidates))
+        });
+    Ok(candidates.collect())
 }
 
 fn generate_anchors() -> impl Iterator<Item = Point> {

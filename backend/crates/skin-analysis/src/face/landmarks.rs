@@ -41,3 +41,26 @@ impl FaceLandmarks {
         depth.atan2((self.points[first] - self.points[second]).length())
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn head_angle_is_the_larger_of_yaw_and_pitch() {
+        for (yaw, pitch) in [(30.0f32, 10.0f32), (-5.0, -30.0)] {
+            let mut landmarks = FaceLandmarks {
+                points: vec![Point::default(); 468],
+                depths: vec![0.0; 468],
+            };
+            (
+                landmarks.depths[FACE_SIDES[1]],
+                landmarks.points[FACE_SIDES[1]].x,
+            ) = yaw.to_radians().sin_cos();
+            let chin = FOREHEAD_AND_CHIN[1];
+            (landmarks.depths[chin], landmarks.points[chin].y) = pitch.to_radians().sin_cos();
+
+            assert!((landmarks.head_angle_degrees() - 30.0).abs() < 0.01);
+        }
+    }
+}

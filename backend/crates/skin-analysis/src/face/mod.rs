@@ -6,7 +6,6 @@ mod mesh;
 mod network;
 mod tflite;
 
-use std::f32::consts::{FRAC_PI_2, PI};
 use std::ops::Range;
 use std::path::Path;
 
@@ -22,8 +21,6 @@ const MODEL_FILE_SHA256: &str = "dbe5905c582c0462cdaea17e7e6ecea92edaa8cccc515c5
 /// Byte ranges of the two TFLite models, as listed in that package's loader script.
 const MESH_BYTE_RANGE: Range<usize> = 2_495_952..3_737_848;
 const DETECTOR_BYTE_RANGE: Range<usize> = 3_757_224..3_986_256;
-/// The detector needs a roughly upright face, and a photo can lack its EXIF orientation.
-const SEARCH_ANGLES: [f32; 4] = [0.0, FRAC_PI_2, -FRAC_PI_2, PI];
 
 pub struct FaceModels {
     detector: Network,
@@ -53,19 +50,13 @@ impl FaceModels {
 
     /// Returns the landmarks of the only face in `photo`. A face counts when both models accept it.
     pub fn locate_face(&self, photo: &Photo) -> Result<FaceLandmarks, AnalysisError> {
-        for angle in SEARCH_ANGLES {
-            let mut faces = detector::detect_faces(&self.detector, &photo.pixels, angle)?
-                .into_iter()
-                .filter_map(|face| {
-                    mesh::fit_landmarks(&self.mesh, &photo.pixels, face).transpose()
-                });
-            if let Some(landmarks) = faces.next().transpose()? {
-                return match faces.next().transpose()? {
-                    None => Ok(landmarks),
-                    Some(_) => Err(AnalysisError::MultipleFaces),
-                };
-            }
+        let mut faces = detector::detect_faces(&self.detector, &photo.pixels)?
+            .into_iter()
+            .filter_map(|face| mesh::fit_landmarks(&self.mesh, &photo.pixels, face).transpose());
+        let landmarks = faces.next().transpose()?.ok_or(AnalysisError::NoFace)?;
+        match faces.next().transpose()? {
+            None => Ok(landmarks),
+            Some(_) => Err(AnalysisError::MultipleFaces),
         }
-        Err(AnalysisError::NoFace)
     }
 }

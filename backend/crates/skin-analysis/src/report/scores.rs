@@ -17,19 +17,19 @@ pub const RETEST_VARIATION: SkinScores = SkinScores {
 };
 
 const MAX_SCORE: f32 = 100.0;
-const PORE_WEIGHT: f32 = 0.2;
+const PORE_WEIGHT: f32 = 0.25;
 const UNEVEN_PIGMENT_WEIGHT: f32 = 0.006;
 const CONGESTION_SCALE: Scale = Scale {
-    knee: 1.35e-5,
-    points_per_doubling: 14.5,
+    knee: 1.7e-5,
+    points_per_doubling: 16.5,
 };
 const PHOTODAMAGE_SCALE: Scale = Scale {
     knee: 2.3e-5,
-    points_per_doubling: 14.5,
+    points_per_doubling: 15.0,
 };
 const AGING_SCALE: Scale = Scale {
-    knee: 4.8e-4,
-    points_per_doubling: 30.0,
+    knee: 4.6e-4,
+    points_per_doubling: 34.0,
 };
 
 /// Higher scores mean more visible features.

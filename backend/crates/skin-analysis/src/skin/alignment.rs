@@ -67,6 +67,12 @@ impl AlignedFace {
         self.pixels.map(calculate_luma)
     }
 
+    /// Returns the density difference between adjacent 8-bit levels.
+    pub fn calculate_quantization_step(&self) -> Plane {
+        self.pixels
+            .map(|pixel| GAMMA / calculate_luma(pixel).max(1.0))
+    }
+
     /// Returns the indices of the pixels inside the polygon through `landmark_indices`.
     pub fn rasterize_landmarks(&self, landmark_indices: &[usize]) -> Vec<usize> {
         let polygon: Vec<Point> = landmark_indices

@@ -21,7 +21,7 @@ const LINE_RADIUS: f32 = 1.0;
 const LINE_END_STRENGTH: f32 = 0.001;
 const LINE_STEP: f32 = 2.0;
 const MIN_LINE_POINT_COUNT: usize = 7;
-const MAX_LINE_STEP_COUNT: usize = 40;
+const MAX_LINE_STEP_COUNT: usize = 100;
 /// Cosine of the sharpest turn between two steps of a line.
 const MIN_TURN_COSINE: f32 = 0.85;
 

@@ -23,10 +23,12 @@ const COHERENCE_SIGMA: f32 = 2.0;
 const HIGHLIGHT_SIGMA: f32 = 1.0;
 const HIGHLIGHT_QUANTILE: f32 = 0.95;
 /// Keeps noise from being amplified in a photo with flat light.
-const HIGHLIGHT_CONTRAST_FLOOR: f32 = 0.03;
-const TYPICAL_HIGHLIGHT_CONTRAST: f32 = 0.1;
+const HIGHLIGHT_CONTRAST_FLOOR: f32 = 0.032;
+const TYPICAL_HIGHLIGHT_CONTRAST: f32 = 0.085;
+/// Typical response of the ridge filter to a density step of 1.
+const STEP_RESPONSE: f32 = 0.12;
 
-const MARK_THRESHOLD: Threshold = Threshold::new(0.012, 4.0);
+const MARK_THRESHOLD: Threshold = Threshold::new(0.013, 3.0);
 const PORE_THRESHOLD: Threshold = Threshold::new(0.008, 2.0);
 const PIGMENT_THRESHOLD: Threshold = Threshold::new(0.01, 8.0);
 const LINE_THRESHOLD: Threshold = Threshold::new(0.003, 2.0);
@@ -36,7 +38,7 @@ const MAX_PIGMENT_STRENGTH: f32 = 0.04;
 const MAX_LINE_STRENGTH: f32 = 0.025;
 /// Fraction of a mark's green contrast that is absent from the red channel. Melanin absorbs
 /// both channels, whereas hemoglobin absorbs little red.
-const HEMOGLOBIN_FRACTION: Ramp = Ramp::new(0.15, 0.7);
+const HEMOGLOBIN_FRACTION: Ramp = Ramp::new(0.12, 0.7);
 
 /// Contrast above the threshold, multiplied by the skin mask.
 pub struct FeatureMaps {
@@ -102,24 +104,30 @@ struct Reflection {
     global_contrast: f32,
     /// Mean strength of the small highlights around each pixel.
     local_contrast: Plane,
+    /// Keeps banding in dark, smooth areas from counting as a feature.
+    min_threshold: Plane,
 }
 
 impl Reflection {
     fn new(face: &AlignedFace, mask: &SkinMask, fine_curvature: &Plane<Curvature>) -> Self {
-        let brightness =
-            &face.darkness.blur(BACKGROUND_SIGMA) - &face.darkness.blur(HIGHLIGHT_SIGMA);
+        let brightness = &mask.blur_skin(&face.darkness, BACKGROUND_SIGMA)
+            - &face.darkness.blur(HIGHLIGHT_SIGMA);
         let contrast = brightness.calculate_quantile(&mask.skin_indices, HIGHLIGHT_QUANTILE);
         Self {
             global_contrast: contrast.hypot(HIGHLIGHT_CONTRAST_FLOOR) / TYPICAL_HIGHLIGHT_CONTRAST,
             local_contrast: fine_curvature
                 .map(Curvature::minimum_strength)
                 .blur(BACKGROUND_SIGMA),
+            min_threshold: face
+                .calculate_quantization_step()
+                .map(|step| step * STEP_RESPONSE),
         }
     }
 
     fn get_threshold(&self, threshold: Threshold, index: usize) -> f32 {
-        threshold.global_factor * self.global_contrast
-            + threshold.local_factor * self.local_contrast[index]
+        let global = threshold.global_factor * self.global_contrast;
+        let local = threshold.local_factor * self.local_contrast[index];
+        (global + local).max(self.min_threshold[index])
     }
 }
 

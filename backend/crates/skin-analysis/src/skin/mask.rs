@@ -38,6 +38,8 @@ pub struct SkinMask {
     pub weights: Plane,
     /// Indices of the pixels with a weight above 0.5.
     pub skin_indices: Vec<usize>,
+    /// Like `weights`, but over the whole face.
+    visibility: Plane,
 }
 
 impl SkinMask {
@@ -60,7 +62,17 @@ impl SkinMask {
         Self {
             weights,
             skin_indices,
+            visibility,
         }
+    }
+
+    /// Blurs `plane` without mixing hair or background into the skin beside them.
+    pub fn blur_skin(&self, plane: &Plane, sigma: f32) -> Plane {
+        let sum = plane
+            .map_indices(|index| plane[index] * self.visibility[index])
+            .blur(sigma);
+        let weight = self.visibility.blur(sigma);
+        sum.map_indices(|index| sum[index] / weight[index].max(f32::EPSILON))
     }
 
     /// Whether `region` shows enough bare skin to be measured.

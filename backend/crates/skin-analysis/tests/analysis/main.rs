@@ -1,0 +1,11 @@
+#![allow(
+    clippy::unwrap_used,
+    reason = "a panic in a helper fails the calling test"
+)]
+
+mod decoding;
+mod drawing;
+mod faces;
+mod measurements;
+mod quality;
+mod support;
