@@ -17,7 +17,7 @@ const VALUES_PER_ANCHOR: usize = 16;
 const MERGE_IOU: f32 = 0.3;
 /// Rotations in radians. The detector misplaces the eyes of a face that is not roughly upright,
 /// such as that of a client on a treatment bed.
-const SEARCH_ANGLES: [f32; 4] = [0.0, FRAC_PI_2, -FRAC_PI_2, PI];
+const SEARCH_ANGLES: [f32; 3] = [FRAC_PI_2, -FRAC_PI_2, PI];
 /// Upright faces usually exceed this probability; sideways and inverted faces stay below it.
 const UPRIGHT_PROBABILITY: f32 = 0.88;
 
@@ -35,23 +35,19 @@ struct Candidate {
     probability: f32,
 }
 
-/// Returns the faces in the rotation of `image` that has the most probable one.
+/// Returns the faces in `image`, or in a rotation of it when only that shows an upright face.
 pub fn detect_faces(network: &Network, image: &RgbImage) -> TractResult<Vec<FaceBox>> {
-    let (mut best_candidates, mut best_probability) = (Vec::new(), 0.0);
-    for angle in SEARCH_ANGLES {
-        let candidates = find_candidates(network, image, angle)?;
-        let probability = candidates
-            .iter()
-            .map(|candidate| candidate.probability)
-            .fold(0.0, f32::max);
-        if probability > best_probability {
-            (best_candidates, best_probability) = (candidates, probability);
-        }
-        if probability > UPRIGHT_PROBABILITY {
-            break;
+    let is_upright = |candidate: &Candidate| candidate.probability > UPRIGHT_PROBABILITY;
+    let candidates = find_candidates(network, image, 0.0)?;
+    if !candidates.iter().any(is_upright) {
+        for angle in SEARCH_ANGLES {
+            let rotated_candidates = find_candidates(network, image, angle)?;
+            if rotated_candidates.iter().any(is_upright) {
+                return Ok(merge_candidates(rotated_candidates));
+            }
         }
     }
-    Ok(merge_candidates(best_candidates))
+    Ok(merge_candidates(candidates))
 }
 
 fn find_candidates(network: &Network, image: &RgbImage, angle: f32) -> TractResult<Vec<Candidate>> {

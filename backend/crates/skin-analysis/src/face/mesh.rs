@@ -11,6 +11,8 @@ use crate::imaging::geometry::{Crop, Point};
 const INPUT_SIZE: usize = 192;
 /// The mesh was trained on crops of this multiple of the face box.
 const CROP_SCALE: f32 = 1.5;
+/// Real faces exceed 10, whereas some face-like patterns slightly exceed 0.
+const MIN_PRESENCE_LOGIT: f32 = 3.0;
 
 /// Returns `None` when the mesh finds no face in `face`.
 pub fn fit_landmarks(
@@ -32,5 +34,5 @@ pub fn fit_landmarks(
         .iter()
         .map(|&[x, y, z]| (crop.map_to_source(Point::new(x, y)), z * crop.scale()))
         .unzip();
-    Ok((prediction.logits[0] > 0.0).then_some(FaceLandmarks { points, depths }))
+    Ok((prediction.logits[0] > MIN_PRESENCE_LOGIT).then_some(FaceLandmarks { points, depths }))
 }

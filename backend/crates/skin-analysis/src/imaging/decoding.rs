@@ -13,7 +13,7 @@ use zune_jpeg::{JpegDecoder, JpegScale};
 use crate::error::UnusableReason;
 
 /// Upper bound of [`EncodedPhoto::memory_bytes`].
-pub const MAX_MEMORY_BYTES: u32 = 240 * 1024 * 1024;
+pub const MAX_MEMORY_BYTES: u32 = 128 * 1024 * 1024;
 const MAX_PIXEL_COUNT: u64 = 50_000_000;
 /// Covers the reduced photo, the model activations and the feature maps.
 const WORKING_MEMORY_BYTES: u64 = 32 * 1024 * 1024;

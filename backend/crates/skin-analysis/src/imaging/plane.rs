@@ -2,6 +2,9 @@ use std::ops::{Index, IndexMut, Sub};
 
 use super::geometry::Point;
 
+/// Pixels that a filter computes together, sized to stay in SIMD registers.
+const BLOCK_WIDTH: usize = 32;
+
 /// A row-major grid with one value for each pixel.
 #[derive(Clone, Debug)]
 pub struct Plane<T = f32> {
@@ -65,32 +68,43 @@ impl Plane {
 
     /// Replaces each non-negative value with the maximum within `radius` pixels on each axis.
     pub fn dilate(&self, radius: usize) -> Self {
-        self.filter_separably(&vec![1.0; 2 * radius + 1], f32::max)
+        // Unlike `f32::max`, a plain comparison compiles to one SIMD instruction.
+        self.filter_separably(&vec![1.0; 2 * radius + 1], |maximum, value| {
+            if value > maximum { value } else { maximum }
+        })
     }
 
     /// Folds the weighted neighbors along columns, then along rows, replicating the border.
+    /// The plane must be at least `BLOCK_WIDTH` pixels wide.
     fn filter_separably(&self, kernel: &[f32], combine: impl Fn(f32, f32) -> f32) -> Self {
         let (width, radius, last_row) = (self.width, kernel.len() / 2, self.height() - 1);
-        let accumulate = |target: &mut [f32], source: &[f32], weight: f32| {
-            for (result, value) in target.iter_mut().zip(source) {
-                *result = combine(*result, value * weight);
+        let column_offsets: Vec<usize> = (0..kernel.len()).collect();
+        let mut row_offsets = vec![0; kernel.len()];
+        let filter_row = |output: &mut [f32], source: &[f32], tap_offsets: &[usize]| {
+            // The last block overlaps its neighbor unless `width` is a multiple of `BLOCK_WIDTH`.
+            for start in (0..width).step_by(BLOCK_WIDTH) {
+                let start = start.min(width - BLOCK_WIDTH);
+                let mut block = [0.0; BLOCK_WIDTH];
+                for (offset, weight) in tap_offsets.iter().zip(kernel) {
+                    let taps = &source[offset + start..][..BLOCK_WIDTH];
+                    for (result, value) in block.iter_mut().zip(taps) {
+                        *result = combine(*result, value * weight);
+                    }
+                }
+                output[start..][..BLOCK_WIDTH].copy_from_slice(&block);
             }
         };
         let mut values = vec![0.0; self.values.len()];
         let mut padded_row = vec![0.0; width + 2 * radius];
         for (row, output_row) in values.chunks_exact_mut(width).enumerate() {
-            padded_row.fill(0.0);
-            for (tap, &weight) in kernel.iter().enumerate() {
-                let source_row = (row + tap).saturating_sub(radius).min(last_row);
-                let source = &self.values[source_row * width..];
-                accumulate(&mut padded_row[radius..radius + width], source, weight);
+            for (tap, offset) in row_offsets.iter_mut().enumerate() {
+                *offset = (row + tap).saturating_sub(radius).min(last_row) * width;
             }
+            filter_row(&mut padded_row[radius..], &self.values, &row_offsets);
             let (first, last) = (padded_row[radius], padded_row[radius + width - 1]);
             padded_row[..radius].fill(first);
             padded_row[radius + width..].fill(last);
-            for (tap, &weight) in kernel.iter().enumerate() {
-                accumulate(output_row, &padded_row[tap..], weight);
-            }
+            filter_row(output_row, &padded_row, &column_offsets);
         }
         Self::new(width, values)
     }

@@ -11,9 +11,9 @@ use crate::skin::{FeatureMaps, Region, RegionName, SkinMask};
 pub const MODEL_VERSION: &str = "lamella-skin-1";
 /// The 95% repeatability limit between two photos of one person (`docs/skin-analysis.md`).
 pub const RETEST_VARIATION: SkinScores = SkinScores {
-    congestion: 8,
+    congestion: 9,
     photodamage: 8,
-    aging: 8,
+    aging: 9,
 };
 
 const MAX_SCORE: f32 = 100.0;

@@ -1,3 +1,5 @@
+use std::sync::LazyLock;
+
 use super::regions::{Region, locate_regions};
 use crate::face::FaceLandmarks;
 use crate::imaging::decoding::Photo;
@@ -16,6 +18,14 @@ const FOREHEAD_OFFSET: Point = Point::new(0.0, -12.0);
 const GAMMA: f32 = 2.2;
 /// Linear light added before the logarithm, which would otherwise amplify noise near black.
 const BLACK_OFFSET: f32 = 0.002;
+const TABLE_ENTRIES_PER_LEVEL: f32 = 16.0;
+
+static DENSITY_TABLE: LazyLock<Vec<f32>> = LazyLock::new(|| {
+    let last_index = 255.0 * TABLE_ENTRIES_PER_LEVEL;
+    (0..=last_index as u16)
+        .map(|index| -((f32::from(index) / last_index).powf(GAMMA) + BLACK_OFFSET).ln())
+        .collect()
+});
 
 /// A face with level eyes `EYE_DISTANCE` pixels apart.
 pub struct AlignedFace {
@@ -84,7 +94,7 @@ impl AlignedFace {
 }
 
 fn convert_to_density(sample: f32) -> f32 {
-    -((sample / 255.0).powf(GAMMA) + BLACK_OFFSET).ln()
+    DENSITY_TABLE[usize::from((sample * TABLE_ENTRIES_PER_LEVEL + 0.5) as u16)]
 }
 
 /// Applies the ITU-R BT.601 weights, which select the channel that JPEG compresses least.

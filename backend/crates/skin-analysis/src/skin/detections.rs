@@ -56,7 +56,7 @@ impl Detection {
 /// Returns the detections, with those of each kind in order of decreasing strength.
 pub fn find_detections(regions: &[&Region], features: &FeatureMaps) -> Vec<Detection> {
     let mut detections = find_blobs(regions, features);
-    detections.extend(find_lines(regions, features));
+    detections.extend(find_lines(regions, features, &detections));
     detections
 }
 
@@ -102,15 +102,20 @@ fn find_blobs(regions: &[&Region], features: &FeatureMaps) -> Vec<Detection> {
     blobs
 }
 
-fn find_lines(regions: &[&Region], features: &FeatureMaps) -> Vec<Detection> {
+/// A line ends at any mark in `blobs`, because a row of marks also forms a ridge.
+fn find_lines(regions: &[&Region], features: &FeatureMaps, blobs: &[Detection]) -> Vec<Detection> {
+    let marks = blobs.iter().filter(|blob| blob.kind != DetectionKind::Pore);
     let mut lines: Vec<Detection> = Vec::new();
     for (region, index) in find_peaks(regions, &features.lines, MIN_LINE_STRENGTH) {
         let center = features.lines.get_position(index);
-        let is_untraced = |point: &Point| !lines.iter().any(|line| line.is_near(*point));
+        let is_untraced = |point: &Point| {
+            let is_near = |detection: &Detection| detection.is_near(*point);
+            !lines.iter().any(is_near) && !marks.clone().any(is_near)
+        };
         let tangent = get_tangent(features, index);
         // A vertical ridge on the nose is the shadow beside its bridge.
         let is_shadow = region == RegionName::Nose && tangent.y.abs() > tangent.x.abs();
-        if is_shadow || !is_untraced(&center) {
+        if is_shadow || features.is_banding[index] || !is_untraced(&center) {
             continue;
         }
         let mut path: Vec<Point> = trace_line(features, center, tangent * -1.0)

@@ -25,8 +25,8 @@ const HIGHLIGHT_QUANTILE: f32 = 0.95;
 /// Keeps noise from being amplified in a photo with flat light.
 const HIGHLIGHT_CONTRAST_FLOOR: f32 = 0.032;
 const TYPICAL_HIGHLIGHT_CONTRAST: f32 = 0.085;
-/// Typical response of the ridge filter to a density step of 1.
-const STEP_RESPONSE: f32 = 0.12;
+/// Ridge strength, in 8-bit levels, that banding in a dark and smooth area can reach.
+const MAX_BANDING_STRENGTH: f32 = 0.5;
 
 const MARK_THRESHOLD: Threshold = Threshold::new(0.013, 3.0);
 const PORE_THRESHOLD: Threshold = Threshold::new(0.008, 2.0);
@@ -51,12 +51,15 @@ pub struct FeatureMaps {
     pub line_normals: Plane<Point>,
     /// Whether a blob here responds more at the scale of a pore than at the scale of a mark.
     pub is_pore_sized: Plane<bool>,
+    /// Whether a ridge here is faint enough to be an artifact of 8-bit quantization.
+    pub is_banding: Plane<bool>,
 }
 
 impl FeatureMaps {
     pub fn new(face: &AlignedFace, mask: &SkinMask) -> Self {
         let fine_curvature = calculate_curvature(&face.darkness, FINE_SIGMA);
         let reflection = Reflection::new(face, mask, &fine_curvature);
+        let quantization_step = face.calculate_quantization_step();
         let normalize = |contrast: Plane, threshold: Threshold, limit: f32| {
             contrast.map_indices(|index| {
                 let excess = contrast[index] - reflection.get_threshold(threshold, index);
@@ -74,6 +77,9 @@ impl FeatureMaps {
             dark_spots,
             pores: normalize(small_blobs, PORE_THRESHOLD, MAX_PORE_STRENGTH),
             uneven_pigment: normalize(pigment, PIGMENT_THRESHOLD, MAX_PIGMENT_STRENGTH),
+            is_banding: ridges.map_indices(|index| {
+                ridges[index] < MAX_BANDING_STRENGTH * quantization_step[index]
+            }),
             lines: normalize(ridges, LINE_THRESHOLD, MAX_LINE_STRENGTH),
             line_normals,
             is_pore_sized: green.map_indices(|index| {
@@ -104,8 +110,6 @@ struct Reflection {
     global_contrast: f32,
     /// Mean strength of the small highlights around each pixel.
     local_contrast: Plane,
-    /// Keeps banding in dark, smooth areas from counting as a feature.
-    min_threshold: Plane,
 }
 
 impl Reflection {
@@ -118,16 +122,13 @@ impl Reflection {
             local_contrast: fine_curvature
                 .map(Curvature::minimum_strength)
                 .blur(BACKGROUND_SIGMA),
-            min_threshold: face
-                .calculate_quantization_step()
-                .map(|step| step * STEP_RESPONSE),
         }
     }
 
     fn get_threshold(&self, threshold: Threshold, index: usize) -> f32 {
         let global = threshold.global_factor * self.global_contrast;
         let local = threshold.local_factor * self.local_contrast[index];
-        (global + local).max(self.min_threshold[index])
+        global + local
     }
 }
 
