@@ -4,9 +4,9 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use anyhow::Context;
+use rayon::{ThreadPool, ThreadPoolBuilder};
 use skin_analysis::{EncodedPhoto, FaceModels, MAX_MEMORY_BYTES, SkinAnalysis, analyze_photo};
-use tokio::sync::{OwnedSemaphorePermit, Semaphore};
-use tokio::task::spawn_blocking;
+use tokio::sync::{OwnedSemaphorePermit, Semaphore, oneshot};
 
 use super::errors::build_busy_error;
 use crate::config::Settings;
@@ -16,7 +16,7 @@ use crate::photos::PhotoUpload;
 /// Maximum number of requests that upload, wait or run at one time.
 pub const QUEUE_CAPACITY: usize = 64;
 /// Maximum total size of the uploaded files in memory.
-const UPLOAD_BUDGET_BYTES: usize = 64 * 1024 * 1024;
+const UPLOAD_BUDGET_BYTES: usize = 48 * 1024 * 1024;
 const MAX_WORKER_COUNT: usize = 4;
 /// Below the app's request timeout of 20 s.
 const PERMIT_TIMEOUT: Duration = Duration::from_secs(15);
@@ -28,7 +28,8 @@ pub struct AnalysisEngine {
     upload_budget: Arc<Semaphore>,
     /// One permit for each byte. The largest acceptable photo takes all of them and runs alone.
     analysis_budget: Arc<Semaphore>,
-    workers: Arc<Semaphore>,
+    /// Long-lived threads, because the allocator caches freed memory for each thread.
+    workers: ThreadPool,
 }
 
 impl AnalysisEngine {
@@ -38,12 +39,18 @@ impl AnalysisEngine {
         let worker_count = std::thread::available_parallelism()?
             .get()
             .min(MAX_WORKER_COUNT);
+        let workers = ThreadPoolBuilder::new()
+            .num_threads(worker_count)
+            .thread_name(|index| format!("analysis-{index}"))
+            // Without a handler, a panic aborts the process. `run_on_worker` reports it instead.
+            .panic_handler(drop)
+            .build()?;
         Ok(Self {
             models: Arc::new(models),
             queue_slots: Semaphore::new(QUEUE_CAPACITY),
             upload_budget: Arc::new(Semaphore::new(UPLOAD_BUDGET_BYTES)),
             analysis_budget: Arc::new(Semaphore::new(MAX_MEMORY_BYTES as usize)),
-            workers: Arc::new(Semaphore::new(worker_count)),
+            workers,
         })
     }
 
@@ -55,19 +62,26 @@ impl AnalysisEngine {
         let upload_permit =
             acquire_permits(&self.upload_budget, upload.max_byte_count() as u32).await?;
         let bytes = upload.read_to_end().await?;
-        let photo = spawn_blocking(|| EncodedPhoto::parse(bytes))
-            .await
-            .context("Photo parsing task failed")??;
+        let photo = self.run_on_worker(|| EncodedPhoto::parse(bytes)).await??;
         let memory_permit = acquire_permits(&self.analysis_budget, photo.memory_bytes()).await?;
-        let worker_permit = acquire_permits(&self.workers, 1).await?;
 
         let models = Arc::clone(&self.models);
-        let task = spawn_blocking(move || {
+        let analysis = self.run_on_worker(move || {
             // The task owns the permits because it keeps running after the client disconnects.
-            let _permits = (upload_permit, memory_permit, worker_permit);
+            let _permits = (upload_permit, memory_permit);
             analyze_photo(&models, &photo)
         });
-        Ok(task.await.context("Analysis task failed")??)
+        Ok(analysis.await??)
+    }
+
+    async fn run_on_worker<T: Send + 'static>(
+        &self,
+        task: impl FnOnce() -> T + Send + 'static,
+    ) -> anyhow::Result<T> {
+        let (sender, receiver) = oneshot::channel();
+        // The send fails only when the client has disconnected.
+        self.workers.spawn(|| drop(sender.send(task())));
+        receiver.await.context("Analysis task panicked")
     }
 }
 
