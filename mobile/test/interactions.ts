@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** A string matches the start of the name, because a row's name includes its subtitle. */
 export async function pressControl(role: string, name: string | RegExp) {
@@ -11,6 +11,23 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export async function pressButton(name: string | RegExp) {
   await pressControl('button', name);
+}
+
+/** Both taps arrive before the next render can disable the button. */
+export async function doubleTapButton(name: string) {
+  const { onClick } = (await screen.findByRole('button', { name })).props;
+  await act(async () => {
+    onClick();
+    onClick();
+  });
+}
+
+/** Presses a button inside a `DoubleTapGuard`, once that accepts touches. */
+export async function pressGuardedButton(name: string) {
+  await waitFor(() =>
+    expect(screen.getByTestId('double-tap-guard')).toHaveProp('pointerEvents', 'auto'),
+  );
+  await pressButton(name);
 }
 
 export async function typeText(label: string, text: string) {

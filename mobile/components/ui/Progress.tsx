@@ -73,7 +73,13 @@ export function ProgressRing({
   const { containerProps, shapeProps } = useProgressIndicator(progressProps);
   return (
     <View {...containerProps} style={{ width: size, height: size }}>
-      <Circle {...shapeProps} size={size} thickness={Math.round(size * 0.09)} strokeCap="round" />
+      <Circle
+        {...shapeProps}
+        size={size}
+        thickness={Math.round(size * 0.09)}
+        // A round cap would draw a dot on an empty ring.
+        strokeCap={shapeProps.progress > 0 ? 'round' : 'butt'}
+      />
       <View className="absolute inset-0 items-center justify-center">{children}</View>
     </View>
   );

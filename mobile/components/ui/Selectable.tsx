@@ -13,7 +13,7 @@ export interface Option<Value> {
 }
 
 interface SelectableProps extends PressableProps {
-  role: 'radio' | 'checkbox';
+  role: 'radio' | 'checkbox' | 'switch';
   isSelected: boolean;
   onPress: () => void;
 }

@@ -1,12 +1,9 @@
+import { SwitchMark } from './SwitchMark';
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
-
-import { palette } from '@/constants/theme';
 
 import { Icon } from './Icon';
-import { ListRow, rowClassName, RowContent, type RowContentProps } from './ListRow';
+import { rowClassName, RowContent, type RowContentProps } from './ListRow';
 import { Selectable } from './Selectable';
-import { useTheme } from './ThemeProvider';
 
 function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
   return isSelected ? (
@@ -60,20 +57,14 @@ export function CheckboxRow({ isChecked, onChange, ...content }: ToggleRowProps)
 }
 
 export function SwitchRow({ isChecked, onChange, ...content }: ToggleRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <ListRow
-      {...content}
-      trailing={
-        <Switch
-          aria-label={content.title}
-          value={isChecked}
-          onValueChange={onChange}
-          trackColor={{ true: colors.primary, false: colors.switchTrack }}
-          ios_backgroundColor={colors.switchTrack}
-          thumbColor={palette.white}
-        />
-      }
-    />
+    <Selectable
+      role="switch"
+      isSelected={isChecked}
+      onPress={() => onChange(!isChecked)}
+      className={rowClassName}
+    >
+      <RowContent {...content} trailing={<SwitchMark isChecked={isChecked} />} />
+    </Selectable>
   );
 }

@@ -31,7 +31,7 @@ test('analyzer journey', async ({ phone }) => {
   await expect(phone.getControl('button', 'Send code')).toBeVisible();
   await phone.pressButton('Back');
   await captureScreen(phone, 'analyzer/sign-in-needed');
-  await phone.pressButton('Analyze photo');
+  await phone.pressButton('Sign in and analyze');
   await submitSignIn(phone);
   await phone.pressButton('Keep on this phone');
   for (const metric of ['Congestion', 'Photodamage', 'Aging']) {

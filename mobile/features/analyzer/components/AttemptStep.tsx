@@ -46,7 +46,10 @@ export function AttemptStep({ attempt, tool }: AttemptStepProps): ReactElement {
   const isOnline = useIsOnline();
   const { photo, failure, isPending } = attempt;
   const canSubmit = failure?.canRetry ?? true;
-  const submitLabel = failure ? 'Try again' : 'Analyze photo';
+  const { isSignedIn } = useSession();
+  const firstSubmitLabel = isSignedIn ? 'Analyze photo' : 'Sign in and analyze';
+  const submitLabel = failure ? 'Try again' : firstSubmitLabel;
+  const aspectRatio = photo.image.width / photo.image.height;
 
   const footer = (
     <>
@@ -68,11 +71,14 @@ export function AttemptStep({ attempt, tool }: AttemptStepProps): ReactElement {
 
   return (
     <Screen header={<AnalyzerHeader />} footer={!isPending && footer}>
-      <AnnotatedPhoto
-        image={photo.image}
-        viewport={fitViewport(photo.image, [], 1)}
-        label="The photo you chose"
-      />
+      {/* A portrait photo is narrowed, so that it is no taller than the screen is wide. */}
+      <View className="self-center" style={{ width: `${100 * Math.min(aspectRatio, 1)}%` }}>
+        <AnnotatedPhoto
+          image={photo.image}
+          viewport={fitViewport(photo.image, [], aspectRatio)}
+          label="The photo you chose"
+        />
+      </View>
       <AttemptStatus {...attempt} />
     </Screen>
   );

@@ -31,12 +31,14 @@ function ProgressCard({ results }: { results: readonly DatedMeasurement[] }): Re
   if (!trend) return null;
   return (
     <Card padding="none" className="gap-3 px-4 pt-4">
-      <SegmentedControl
-        label="Charted score"
-        options={buildOptions(shortMetricLabels)}
-        value={metric}
-        onChange={setMetric}
-      />
+      <View className="-mx-2">
+        <SegmentedControl
+          label="Charted score"
+          options={buildOptions(shortMetricLabels)}
+          value={metric}
+          onChange={setMetric}
+        />
+      </View>
       <ScoreChart results={results} baseline={trend.baseline} metric={metric} />
       <View>
         <Divider />

@@ -1,6 +1,7 @@
+import { MissingRecordScreen } from '@/features/people';
 import type { ReactElement } from 'react';
 
-import { EmptyState, ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
+import { ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
 import { isOfflineError } from '@/lib/api';
 
 import { useCatalogQuery, useContentQuery } from '../queries';
@@ -38,17 +39,17 @@ export function MissingContentScreen({
   title,
   isUnpublished = false,
 }: MissingContentScreenProps): ReactElement {
+  if (isUnpublished) {
+    return (
+      <MissingRecordScreen
+        title="No longer available"
+        message="This was taken out of the library. Your progress and certificates are still yours."
+      />
+    );
+  }
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      {isUnpublished ? (
-        <EmptyState
-          illustration="search"
-          title="No longer available"
-          message="This was taken out of the library. Your progress and certificates are still yours."
-        />
-      ) : (
-        <ContentFallback />
-      )}
+      <ContentFallback />
     </Screen>
   );
 }

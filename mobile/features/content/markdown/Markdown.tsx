@@ -1,3 +1,4 @@
+import { BlankFields } from './BlankFields';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +15,7 @@ import {
 import { Diagram } from '../components/Artwork';
 import { InlineText } from './InlineText';
 import { MarkdownTable } from './MarkdownTable';
-import { type Block, type BlockOf, parseMarkdown } from './parseMarkdown';
+import { type Block, type BlockOf, hasBlank, joinSpans, parseMarkdown } from './parseMarkdown';
 import { ToolLinkCard } from './ToolLinkCard';
 
 const calloutStyles: Partial<Record<string, { icon: IconName; tone: Tone }>> = {
@@ -86,6 +87,7 @@ function BlockView({
         </Text>
       );
     case 'paragraph':
+      if (hasBlank(block.spans)) return <BlankFields text={joinSpans(block.spans)} />;
       return (
         <Text variant={textVariant}>
           <InlineText spans={block.spans} />

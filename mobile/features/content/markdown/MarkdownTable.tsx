@@ -14,7 +14,22 @@ interface TableProps {
   table: BlockOf<'table'>;
 }
 
-function Grid({ table, columnWidths }: TableProps & { columnWidths?: number[] }): ReactElement {
+function estimateColumnWidths({ header, rows }: BlockOf<'table'>): number[] {
+  return header.map((_, columnIndex) => {
+    const lengths = [header, ...rows].map((cells) => joinSpans(cells[columnIndex] ?? []).length);
+    return clampValue(Math.max(...lengths) * CHARACTER_WIDTH + CELL_PADDING, 48, 170);
+  });
+}
+
+/** Unless `isScrolling`, the columns share the screen's width in proportion to their text. */
+function Grid({
+  table,
+  isScrolling = false,
+}: TableProps & { isScrolling?: boolean }): ReactElement {
+  const columnStyles = estimateColumnWidths(table).map((width) => ({
+    width: isScrolling ? width : 0,
+    flexGrow: width,
+  }));
   return (
     <View role="table" className="grow">
       {[table.header, ...table.rows].map((cells, rowIndex) => (
@@ -27,8 +42,8 @@ function Grid({ table, columnWidths }: TableProps & { columnWidths?: number[] })
             <View
               key={columnIndex}
               role={rowIndex === 0 ? 'columnheader' : 'cell'}
-              className="grow py-2.5 pl-3.5 pr-1.5"
-              style={{ width: columnWidths?.[columnIndex] ?? 0 }}
+              className="py-2.5 pl-3.5 pr-1.5"
+              style={columnStyles[columnIndex]}
             >
               <Text variant={rowIndex === 0 ? 'strong' : 'secondary'} color="text">
                 <InlineText spans={spans} />
@@ -42,15 +57,9 @@ function Grid({ table, columnWidths }: TableProps & { columnWidths?: number[] })
 }
 
 function ScrollingGrid({ table }: TableProps): ReactElement {
-  const columnWidths = table.header.map((_, columnIndex) => {
-    const lengths = [table.header, ...table.rows].map(
-      (cells) => joinSpans(cells[columnIndex] ?? []).length,
-    );
-    return clampValue(Math.max(...lengths) * CHARACTER_WIDTH + CELL_PADDING, 48, 170);
-  });
   return (
     <ScrollView horizontal contentContainerClassName="grow">
-      <Grid table={table} columnWidths={columnWidths} />
+      <Grid table={table} isScrolling />
     </ScrollView>
   );
 }

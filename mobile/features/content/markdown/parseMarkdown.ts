@@ -31,6 +31,10 @@ export function joinSpans(spans: readonly Span[]): string {
   return spans.map(({ text }) => text).join('');
 }
 
+export function hasBlank(spans: readonly Span[]): boolean {
+  return joinSpans(spans).search(BLANK_PATTERN) >= 0;
+}
+
 // With no extensions registered, every `Token` is a `MarkedToken`.
 function parseSpans(tokens: Token[], format: Omit<Span, 'text'> = {}): Span[] {
   return (tokens as MarkedToken[]).flatMap((token): Span[] => {

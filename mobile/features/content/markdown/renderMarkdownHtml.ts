@@ -1,7 +1,14 @@
 import { palette } from '@/constants/theme';
 import { type Html, html } from '@/lib/pdf';
 
-import { BLANK_PATTERN, type Block, type BlockOf, parseMarkdown, type Span } from './parseMarkdown';
+import {
+  BLANK_PATTERN,
+  type Block,
+  type BlockOf,
+  hasBlank,
+  parseMarkdown,
+  type Span,
+} from './parseMarkdown';
 
 export const MARKDOWN_PRINT_STYLES = `
   .fields { display: flex; min-height: 18px; align-items: flex-end; gap: 6px; margin: 12px 0 8px; }
@@ -26,8 +33,7 @@ function renderSpan({ text, isBold, isItalic }: Span): Html {
 }
 
 function renderParagraph(spans: Span[]): Html {
-  const hasBlank = spans.some(({ text }) => text.search(BLANK_PATTERN) >= 0);
-  return html`<p class="${hasBlank && 'fields'}">${spans.map(renderSpan)}</p>`;
+  return html`<p class="${hasBlank(spans) && 'fields'}">${spans.map(renderSpan)}</p>`;
 }
 
 function renderList({ firstNumber, items }: BlockOf<'list'>): Html {

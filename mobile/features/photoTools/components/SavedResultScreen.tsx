@@ -1,16 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
-import {
-  ConfirmationSheet,
-  EmptyState,
-  IconButton,
-  Notice,
-  Screen,
-  ScreenHeader,
-  Text,
-} from '@/components/ui';
-import { usePerson } from '@/features/people';
+import { ConfirmationSheet, IconButton, Notice, Screen, ScreenHeader, Text } from '@/components/ui';
+import { MissingRecordScreen, usePerson } from '@/features/people';
 import { type Photo, photoCollection, usePhotoUri } from '@/features/photos';
 import { useCommit } from '@/hooks/useCommit';
 import { formatTimestamp } from '@/lib/dates';
@@ -76,14 +68,10 @@ export function SavedResultScreen<Result extends PhotoResult>({
 
   if (!result || !photo) {
     return (
-      <Screen header={<ScreenHeader title={title} />}>
-        <EmptyState
-          illustration="search"
-          title="This result was deleted"
-          message="It is no longer in the journal."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      </Screen>
+      <MissingRecordScreen
+        title="This result was deleted"
+        message="It’s no longer in the journal."
+      />
     );
   }
 

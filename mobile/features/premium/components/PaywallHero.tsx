@@ -51,12 +51,12 @@ export function PaywallHero(): ReactElement {
           <Benefit
             icon="scan-outline"
             title="Skin Analyzer"
-            description="Three scores, mapped on the face"
+            description="Three scores on a face map"
           />
           <Benefit
             icon="sparkles-outline"
             title="Clinical routines"
-            description={`A draft for ${routineSubject}, yours to edit`}
+            description={`A full draft for ${routineSubject}`}
           />
         </View>
       </View>

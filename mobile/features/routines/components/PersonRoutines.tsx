@@ -4,13 +4,19 @@ import { View } from 'react-native';
 
 import { Badge, EmptyState, ListGroup, ListRow } from '@/components/ui';
 import { formatPossessive, type Person, usePerson } from '@/features/people';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatList } from '@/lib/text';
 
 import { useRoutines } from '../hooks/useRoutines';
 import { useWarnings } from '../hooks/useWarnings';
-import { filterByTime } from '../rules/steps';
+import { filterByTime, TIMES_OF_DAY } from '../rules/steps';
 import type { Routine } from '../schema';
 import { GenerateCard } from './GenerateCard';
+
+/** Formats "5 steps · AM and PM". */
+function describeSteps(steps: Routine['steps']): string {
+  const times = TIMES_OF_DAY.filter((time) => filterByTime(steps, time).length > 0);
+  return `${formatCount(steps.length, 'step')} · ${formatList(times.map((time) => time.toUpperCase()))}`;
+}
 
 function RoutineRow({ routine, person }: { routine: Routine; person: Person }): ReactElement {
   const navigation = useNavigation();
@@ -20,7 +26,7 @@ function RoutineRow({ routine, person }: { routine: Routine; person: Person }): 
   return (
     <ListRow
       title={name}
-      subtitle={`${formatCount(filterByTime(steps, 'am').length, 'morning step')}, ${filterByTime(steps, 'pm').length} evening`}
+      subtitle={describeSteps(steps)}
       icon={generated ? 'sparkles-outline' : 'list-outline'}
       tone={isPaused ? 'neutral' : 'info'}
       onPress={() => navigation.navigate('Routine', { routineId: id })}

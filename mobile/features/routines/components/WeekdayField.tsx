@@ -1,3 +1,4 @@
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +20,8 @@ interface WeekdayFieldProps {
 }
 
 export function WeekdayField({ label, value, onChange }: WeekdayFieldProps): ReactElement {
+  // Seven 44-point targets do not fit in one row of a narrow screen.
+  const dayWidthClassName = useIsNarrowScreen() ? 'w-1/4' : 'flex-1';
   return (
     <View role="group" aria-label={label}>
       <SingleChoiceChips
@@ -29,7 +32,7 @@ export function WeekdayField({ label, value, onChange }: WeekdayFieldProps): Rea
           onChange(presets.find((preset) => preset.value === dayCount)?.weekdays ?? value)
         }
       />
-      <View className="-mx-1 flex-row">
+      <View className="-mx-1 flex-row flex-wrap">
         {WEEKDAY_NAMES.map((name, day) => {
           const isSelected = value.includes(day);
           return (
@@ -41,7 +44,7 @@ export function WeekdayField({ label, value, onChange }: WeekdayFieldProps): Rea
               onPress={() =>
                 onChange(isSelected ? subtractWeekdays(value, [day]) : [...value, day].sort())
               }
-              className="min-h-11 flex-1 justify-center p-1"
+              className={`min-h-11 justify-center p-1 ${dayWidthClassName}`}
             >
               <View
                 className={`min-h-10 items-center justify-center rounded-xl ${isSelected ? 'bg-primary' : 'border border-dashed border-text-subtle'}`}

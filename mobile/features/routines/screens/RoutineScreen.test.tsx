@@ -6,7 +6,7 @@ import { buildClient, buildProfile } from '@/test/builders/people';
 import { buildRoutine, buildStep, buildSunscreenStep } from '@/test/builders/routines';
 import { createFakeServices } from '@/test/fakeServices';
 import { pickTime } from '@/test/fields';
-import { pressButton, pressControl, typeText } from '@/test/interactions';
+import { pressButton, pressControl, pressGuardedButton, typeText } from '@/test/interactions';
 import { openScreen, readStoredRecords, renderApp, setOnline } from '@/test/renderApp';
 
 import type { Routine } from '../schema';
@@ -49,7 +49,7 @@ async function runAccessibilityAction(name: RegExp, actionName: string) {
 
 async function enableMorningReminder() {
   await pressButton('Reminders');
-  await fireEvent(screen.getByLabelText('Morning reminder'), 'valueChange', true);
+  await pressControl('switch', 'Morning reminder');
 }
 
 describe('builder', () => {
@@ -57,10 +57,10 @@ describe('builder', () => {
     await renderApp({ records: { clients: [buildClient({ concerns: ['dullness'] })] } });
     await openScreen('RoutineBuilder', { personId: 'client-maya' });
     expect(screen.getByRole('checkbox', { name: /Dullness/ })).toBeChecked();
-    await pressButton('Continue');
+    await pressGuardedButton('Continue');
     expect(screen.getByRole('radio', { name: /Combination/ })).toBeChecked();
-    await pressButton('Continue');
-    await pressButton('Continue');
+    await pressGuardedButton('Continue');
+    await pressGuardedButton('Continue');
     await pressButton('Fluid sunscreen');
     await pressControl('checkbox', 'Sunday');
 
@@ -74,14 +74,14 @@ describe('builder', () => {
       records: { profile: [buildProfile({ skinType: 'dry', sensitivities: [] })] },
     });
     await openScreen('RoutineBuilder', { personId: 'me' });
-    await pressButton('Continue');
-    await pressButton('Continue');
-    await pressButton('Continue');
+    await pressGuardedButton('Continue');
+    await pressGuardedButton('Continue');
+    await pressGuardedButton('Continue');
     expect(screen.getByText('Check a contraindication or “None of these”.')).toBeVisible();
 
     await pressControl('checkbox', 'Aspirin allergy');
-    await pressButton('Continue');
-    await pressButton('Continue');
+    await pressGuardedButton('Continue');
+    await pressGuardedButton('Continue');
     await saveRoutine();
     expect(await readStoredRecords('profile')).toMatchObject([
       { contraindications: ['aspirin_allergy'] },
@@ -239,4 +239,17 @@ test('a routine that no longer exists says so', async () => {
   await renderApp();
   await openScreen('Routine', { routineId: 'deleted' });
   expect(screen.getByText('This routine was deleted')).toBeVisible();
+});
+
+test('says which steps were not checked against a full label', async () => {
+  const steps = [buildStep('Night cream'), buildStep('Toner', { labelIngredients: ['Aqua'] })];
+  await renderApp({
+    records: {
+      profile: [buildProfile({ sensitivities: ['nuts'] })],
+      routines: [buildRoutine({ steps })],
+    },
+  });
+  await openScreen('Routine', { routineId: 'routine-1' });
+
+  expect(await screen.findByText('1 step checked by name and actives only')).toBeOnTheScreen();
 });

@@ -107,7 +107,7 @@ test('two edits today leave past days of the streak as they were', async () => {
 test('pausing a routine leaves nothing due and keeps the streak', async () => {
   await renderHome();
   await pressButton('Edit routine');
-  await fireEvent(screen.getByLabelText('Pause routine'), 'valueChange', true);
+  await pressControl('switch', 'Pause routine');
   await pressButton('Save routine');
   expect(await screen.findByText('Nothing due today')).toBeVisible();
   expect(screen.getByText('12-day streak')).toBeVisible();
