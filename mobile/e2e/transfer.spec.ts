@@ -27,7 +27,7 @@ test('an export restores the journal on a fresh install, with identical photo by
   await newPhone.launchApp({ records: { profile: [] } });
   await newPhone.pressButton('Import data');
   await newPhone.pickFile('Choose file', file);
-  await expect(newPhone.getText('1 hours entry')).toBeVisible();
+  await expect(newPhone.getText('1 completed course')).toBeVisible();
   await newPhone.pressButton('Import this file');
   await openClient(newPhone);
   await expect(newPhone.getText('First visit')).toBeVisible();

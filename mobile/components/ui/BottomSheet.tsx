@@ -1,3 +1,4 @@
+import { useVisibleToast } from './Toast';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
@@ -38,6 +39,18 @@ interface BottomSheetProps extends SheetProps {
   isScrollable?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
+}
+
+/** Repeats a failure that occurs while the sheet is open, because a modal covers the toast. */
+function CoveredFailure(): ReactElement | null {
+  const toast = useVisibleToast();
+  const [toastAtOpening] = useState(toast);
+  if (toast?.tone !== 'danger' || toast === toastAtOpening) return null;
+  return (
+    <Text variant="label" color="danger" className="px-gutter pt-3">
+      {toast.message}
+    </Text>
+  );
 }
 
 function SheetPanel({
@@ -102,6 +115,7 @@ function SheetPanel({
         ) : (
           <View className="shrink gap-4 px-gutter">{children}</View>
         )}
+        <CoveredFailure />
         {footer ? <View className="gap-3 px-gutter pt-4">{footer}</View> : null}
       </View>
     </Animated.View>

@@ -34,6 +34,11 @@ interface ToastOptions {
 type ShowToast = (toast: ToastOptions) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const VisibleToastContext = createContext<ToastOptions | null>(null);
+
+export function useVisibleToast(): ToastOptions | null {
+  return useContext(VisibleToastContext);
+}
 
 export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
@@ -89,7 +94,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext.Provider value={setToast}>
-      {children}
+      <VisibleToastContext.Provider value={toast}>{children}</VisibleToastContext.Provider>
       {/* Always mounted, because it ignores a keyboard that opened before it mounted. */}
       <KeyboardAvoidingView
         behavior="padding"

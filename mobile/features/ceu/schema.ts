@@ -65,7 +65,7 @@ export const DEFAULT_CEU_SETTINGS: CeuSettings = {
 
 export const ceuEntryCollection = defineCollection({
   name: 'ceuEntries',
-  label: { singular: 'hours entry', plural: 'hours entries' },
+  label: { singular: 'completed course', plural: 'completed courses' },
   schema: ceuEntrySchema,
   photoFields: { uri: 'certificatePhotoUri', remoteKey: 'certificateRemoteKey' },
 });

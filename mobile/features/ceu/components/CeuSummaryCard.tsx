@@ -1,21 +1,20 @@
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { Headline } from './Headline';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, Card, SummaryCard, Text } from '@/components/ui';
 import { ContentFallback } from '@/features/content';
 
 import { useCeuSummary } from '../hooks/useCeuInputs';
-import { formatLicenseType, formatRenewalDate, getHeadline } from '../rules/wording';
+import { formatLicenseType, formatRenewalDate } from '../rules/wording';
 import { HoursRing } from './HoursRing';
-
-const NARROW_SCREEN_WIDTH = 360;
-const LONG_HEADLINE_LENGTH = 26;
 
 export function CeuSummaryCard(): ReactElement {
   const navigation = useNavigation();
   const summary = useCeuSummary();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   if (!summary) {
     return (
       <Card>
@@ -24,17 +23,12 @@ export function CeuSummaryCard(): ReactElement {
     );
   }
 
-  const headline = getHeadline(summary);
   return (
     <SummaryCard className="flex-row items-center gap-4">
       <HoursRing summary={summary} size={isNarrow ? 88 : 124} />
       <View className="flex-1 items-start gap-1">
         <Text variant="overline">{formatLicenseType(summary.profile)}</Text>
-        <Text
-          variant={isNarrow || headline.length > LONG_HEADLINE_LENGTH ? 'rowTitle' : 'subheading'}
-        >
-          {headline}
-        </Text>
+        <Headline summary={summary} variant={isNarrow ? 'rowTitle' : 'subheading'} />
         <Text variant="secondary">{formatRenewalDate(summary)}</Text>
         <Button
           label="Open tracker"

@@ -1,9 +1,10 @@
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { BottomSheet, Button, FormTextField } from '@/components/ui';
-import { SAVE_FAILED_MESSAGE, useCommit } from '@/hooks/useCommit';
+import { useCommit } from '@/hooks/useCommit';
 import { putRecord } from '@/store';
 
 import { useCeuSettings } from '../hooks/useCeuInputs';
@@ -18,15 +19,14 @@ interface GoalSheetProps {
 export function GoalSheet({ isVisible, onClose }: GoalSheetProps): ReactElement {
   const settings = useCeuSettings();
   const commit = useCommit();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(goalFormSchema),
     values: { goalHours: String(settings.goalHours ?? '') },
   });
 
-  async function saveGoal(values: { goalHours: number | null }): Promise<void> {
+  const { run: saveGoal } = useAsyncAction(async (values: { goalHours: number | null }) => {
     if (await commit(putRecord(ceuSettingsCollection, { ...settings, ...values }))) onClose();
-    else setError('goalHours', { message: SAVE_FAILED_MESSAGE });
-  }
+  });
 
   return (
     <BottomSheet

@@ -1,3 +1,4 @@
+import { sumShortfalls } from '../rules/progress';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -41,10 +42,12 @@ export function HoursRing({ summary, size }: HoursRingProps): ReactElement {
   }
 
   if (targetHours !== null) {
+    // The ring stays open while a category minimum is unmet.
+    const creditedHours = Math.min(hours, targetHours - sumShortfalls(summary));
     return (
       <ProgressRing
         size={size}
-        progress={hours / targetHours}
+        progress={creditedHours / targetHours}
         label={`${hours} of ${formatHours(targetHours)}`}
       >
         {renderFigure(hours, isLarge ? `of ${formatHours(targetHours)}` : `of ${targetHours} h`)}

@@ -1,3 +1,4 @@
+import { Headline } from './Headline';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -5,7 +6,7 @@ import { Card, ProgressBar, Text } from '@/components/ui';
 
 import type { CategoryProgress } from '../rules/progress';
 import type { CeuSummary } from '../rules/summary';
-import { formatSummaryPeriod, getHeadline, getStateName } from '../rules/wording';
+import { formatSource, formatSummaryPeriod, getStateName } from '../rules/wording';
 import { HoursRing } from './HoursRing';
 
 function CategoryRow({ label, earnedHours, requiredHours }: CategoryProgress): ReactElement {
@@ -26,7 +27,7 @@ function CategoryRow({ label, earnedHours, requiredHours }: CategoryProgress): R
 }
 
 export function ProgressCard({ summary }: { summary: CeuSummary }): ReactElement {
-  const { profile, requirement, categories, goalHours } = summary;
+  const { profile, requirement, categories, goalHours, stateRule, isOwnRequirement } = summary;
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-4">
@@ -36,9 +37,7 @@ export function ProgressCard({ summary }: { summary: CeuSummary }): ReactElement
             {getStateName(profile)}
             {requirement && ` · ${requirement.periodMonths} months`}
           </Text>
-          <Text variant="section" role="heading">
-            {getHeadline(summary)}
-          </Text>
+          <Headline summary={summary} variant="section" />
           <Text variant="secondary">{formatSummaryPeriod(summary)}</Text>
         </View>
       </View>
@@ -47,6 +46,12 @@ export function ProgressCard({ summary }: { summary: CeuSummary }): ReactElement
       ))}
       {goalHours !== null && (
         <Text variant="caption">The ring shows your personal goal, study hours included.</Text>
+      )}
+      {stateRule && (
+        <Text variant="caption">
+          {isOwnRequirement ? 'Hours set by you' : `From ${formatSource(stateRule)}`}. Confirm with
+          your board.
+        </Text>
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useToday } from '@/hooks/clock';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -26,7 +27,7 @@ function RenewalNotice({ summary }: { summary: CeuSummary }): ReactElement {
         icon="calendar-outline"
         title="When does your license expire?"
         message="The date sets your renewal period and your reminders."
-        action={{ label: 'Add expiry date', onPress: () => navigation.navigate('License') }}
+        action={{ label: 'Add expiration date', onPress: () => navigation.navigate('License') }}
       />
     );
   }
@@ -35,8 +36,11 @@ function RenewalNotice({ summary }: { summary: CeuSummary }): ReactElement {
       <Notice
         tone="warning"
         title="Did you renew?"
-        message={`Your expiry date was ${formatCalendarDate(profile.licenseExpiry)}. Enter the new one to start your next period.`}
-        action={{ label: 'Enter new expiry date', onPress: () => navigation.navigate('License') }}
+        message={`Your expiration date was ${formatCalendarDate(profile.licenseExpiry)}. Enter the new one to start your next period.`}
+        action={{
+          label: 'Enter new expiration date',
+          onPress: () => navigation.navigate('License'),
+        }}
       />
     );
   }
@@ -51,6 +55,8 @@ function RenewalNotice({ summary }: { summary: CeuSummary }): ReactElement {
 
 export function TrackerNotices({ summary }: { summary: CeuSummary }): ReactElement {
   const navigation = useNavigation();
+  const today = useToday();
+  const { period } = summary;
   return (
     <>
       {summary.needsConfirmation && summary.stateRule && (
@@ -62,6 +68,14 @@ export function TrackerNotices({ summary }: { summary: CeuSummary }): ReactEleme
             label: 'Confirm my hours',
             onPress: () => navigation.navigate('CeuRequirement'),
           }}
+        />
+      )}
+      {period && period.start > today && (
+        <Notice
+          tone="info"
+          icon="calendar-outline"
+          title={`This period starts ${formatCalendarDate(period.start)}`}
+          message="Hours you earn before then are listed under Earlier. If you haven’t renewed yet, check your expiration date."
         />
       )}
       <RenewalNotice summary={summary} />

@@ -6,6 +6,7 @@ import { getCategoryLabel } from '../categories';
 import { type CategoryProgress, sumHours } from '../rules/progress';
 import type { CeuSummary } from '../rules/summary';
 import {
+  formatGapCaveat,
   formatHours,
   formatLicenseType,
   formatSource,
@@ -55,7 +56,7 @@ function renderProgress(summary: CeuSummary): Html {
       <span class="muted"
         >${hoursRequired ? `of ${formatHours(hoursRequired)}` : 'hours logged'}</span
       >
-      <p><b>${getHeadline(summary)}</b></p>
+      <p><b>${getHeadline(summary)}</b><br />${formatGapCaveat(summary)}</p>
     </div>
     <div>${summary.categories.map(renderCategory)}</div>
   </div>`;

@@ -28,6 +28,7 @@ export function isInPeriod(date: CalendarDate, period: RenewalPeriod): boolean {
   return date >= period.start && date <= period.end;
 }
 
+/** No-break spaces keep each date on one line. */
 export function formatPeriod({ start, end }: RenewalPeriod): string {
-  return `${formatCalendarDate(start)} – ${formatCalendarDate(end)}`;
+  return [start, end].map((date) => formatCalendarDate(date).replaceAll(' ', '\u00a0')).join(' – ');
 }

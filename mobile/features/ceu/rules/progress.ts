@@ -22,6 +22,11 @@ export function sumHours(entries: readonly { hours: number }[]): number {
   return roundToDecimals(sumValues(entries.map((entry) => entry.hours)), 2);
 }
 
+/** Can exceed the gap, because elective hours fill no category minimum. */
+export function sumShortfalls({ shortfalls }: CeuProgress): number {
+  return sumHours(shortfalls.map(({ missingHours }) => ({ hours: missingHours })));
+}
+
 function subtractHours(hours: number, subtractedHours: number): number {
   return Math.max(0, roundToDecimals(hours - subtractedHours, 2));
 }

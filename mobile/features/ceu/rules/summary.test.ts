@@ -2,7 +2,7 @@ import { buildCeuEntry, buildCourseEntry, buildStateRule } from '@/test/builders
 import { buildProfile } from '@/test/builders/people';
 
 import { buildCeuSummary, type CeuInputs, listEarlierPeriods } from './summary';
-import { getHeadline, getRingHours } from './wording';
+import { formatGapCaveat, getHeadline, getRingHours } from './wording';
 
 const licenseExpiry = '2027-09-30';
 const noHoursRule = buildStateRule({ hoursRequired: 0, categoryMins: [] });
@@ -122,7 +122,7 @@ describe('getHeadline', () => {
       { entries: [buildCeuEntry({ hours: 4 })] },
     ],
     ['Required hours logged', { entries: completeEntries }],
-    ['Add your expiry date', { entries: completeEntries, profile: buildProfile() }],
+    ['Add your expiration date', { entries: completeEntries, profile: buildProfile() }],
     ['No hours required', { stateRule: noHoursRule }],
     ['No state rule on file', { stateRule: undefined }],
     ['Confirm your requirement', { profile: instructor, stateRule: noHoursRule }],
@@ -130,6 +130,18 @@ describe('getHeadline', () => {
     ['No hours required', { profile: instructor, ownRequirement: exemption }],
   ])('says "%s" in case %#', (expectedHeadline, overrides) => {
     expect(getHeadline(buildSummary(overrides))).toBe(expectedHeadline);
+  });
+});
+
+describe('formatGapCaveat', () => {
+  it.each([
+    [2, null],
+    [3.5, 'Required topics still need 2 hours'],
+    [4, null],
+  ])('after %d elective hours returns %j', (hours, expectedCaveat) => {
+    expect(formatGapCaveat(buildSummary({ entries: [buildCeuEntry({ hours })] }))).toBe(
+      expectedCaveat,
+    );
   });
 });
 

@@ -1,3 +1,4 @@
+import { sumShortfalls } from './progress';
 import { stateNames } from '@/constants/states';
 import type { Profile } from '@/features/profile';
 import { formatCalendarDate } from '@/lib/dates';
@@ -24,7 +25,7 @@ export function formatLicenseType(profile: Profile): string {
 }
 
 export function formatSummaryPeriod({ period }: CeuSummary): string {
-  return period ? formatPeriod(period) : 'All hours logged';
+  return period ? formatPeriod(period) : 'Total to date';
 }
 
 export function formatSource({ citation, sourceUrl, sourceKind, sourceYear }: StateRule): string {
@@ -41,11 +42,19 @@ export function getHeadline(summary: CeuSummary): string {
     return `Still needed: ${formatList(shortfalls.map(({ label }) => label))}`;
   if (needsConfirmation) return 'Confirm your requirement';
   if (requirement.hoursRequired === 0) return 'No hours required';
-  return profile.licenseExpiry ? 'Required hours logged' : 'Add your expiry date';
+  return profile.licenseExpiry ? 'Required hours logged' : 'Add your expiration date';
+}
+
+/** Returns null unless the headline's gap is less than the hours that the user must still take. */
+export function formatGapCaveat(summary: CeuSummary): string | null {
+  const shortfallHours = sumShortfalls(summary);
+  return summary.gap > 0 && shortfallHours > summary.gap
+    ? `Required topics still need ${formatHours(shortfallHours)}`
+    : null;
 }
 
 export function formatRenewalDate({ profile, daysUntilExpiry }: CeuSummary): string {
-  if (profile.licenseExpiry === null || daysUntilExpiry === null) return 'No expiry date yet';
+  if (profile.licenseExpiry === null || daysUntilExpiry === null) return 'No expiration date yet';
   if (daysUntilExpiry < 0) return 'Did you renew?';
   return `Renews ${formatCalendarDate(profile.licenseExpiry)}`;
 }

@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { addCalendarDays, getToday } from '@/lib/dates';
 import { buildCeuEntry, buildCourseEntry, buildStateRule } from '@/test/builders/ceu';
 import { buildProfile } from '@/test/builders/people';
 import { createFakeServices, type FakeServices } from '@/test/fakeServices';
 import { pickDate } from '@/test/fields';
-import { pressButton, typeText } from '@/test/interactions';
+import { pressButton, pressControl, typeText } from '@/test/interactions';
 import { openScreen, renderApp } from '@/test/renderApp';
 import { renderAppWithContent } from '@/test/renderAppWithContent';
 
@@ -22,7 +23,7 @@ async function openTracker(profileOverrides = {}, ceuEntries = []) {
     { profile: [buildProfile(profileOverrides)], ceuEntries },
   );
   await openScreen('CeuTracker');
-  await screen.findByText('Print card');
+  await screen.findByText('Your license');
   return services;
 }
 
@@ -70,6 +71,16 @@ describe('the tracker', () => {
     expect(await screen.findByRole('progressbar', { name: '0 of 6 hours' })).toBeOnTheScreen();
   });
 
+  it('shows a failed save inside the goal sheet', async () => {
+    await openTracker({ state: 'MT' });
+    await pressButton('Personal goal');
+    await typeText('Goal in hours', '6');
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await pressButton('Save goal');
+    const sheet = screen.getByRole('button', { name: 'Close' }).parent!;
+    expect(await within(sheet).findByText(/wasn’t saved/)).toBeOnTheScreen();
+  });
+
   it('uses the hours that an instructor confirms', async () => {
     await openTracker({ state: 'MT', careerStage: 'instructor' });
     await pressButton('Confirm my hours');
@@ -83,6 +94,18 @@ describe('the tracker', () => {
     expect(screen.getByText('Did you renew?')).toBeOnTheScreen();
   });
 
+  it('leaves the ring open while mandatory hours are missing', async () => {
+    await openTracker({}, [buildCeuEntry({ date: today, hours: 4 })]);
+    expect(screen.getByRole('progressbar', { name: '4 of 4 hours' })).toHaveAccessibilityValue({
+      now: 50,
+    });
+  });
+
+  it('explains a period that has not started', async () => {
+    await openTracker({ licenseExpiry: addCalendarDays(today, 760) });
+    expect(screen.getByText(/^This period starts/)).toBeOnTheScreen();
+  });
+
   it('opens an earlier period', async () => {
     await openTracker({}, [buildCeuEntry({ date: addCalendarDays(today, -800) })]);
     await pressButton('Earlier');
@@ -94,8 +117,8 @@ describe('the tracker', () => {
 describe('renewal reminders', () => {
   it('are scheduled when an expiry date is saved', async () => {
     const { reminders } = await openTracker();
-    await pressButton('Add expiry date');
-    await pickDate('Expiry date', nextYear);
+    await pressButton('Add expiration date');
+    await pickDate('Expiration date', nextYear);
     await pressButton('Save details');
     await waitFor(() => expect(reminders.getScheduled()).toHaveLength(3));
   });
@@ -104,7 +127,7 @@ describe('renewal reminders', () => {
     const { reminders } = await openTracker({ licenseExpiry: nextYear });
     await waitFor(() => expect(reminders.getScheduled()).toHaveLength(3));
     await pressButton('License details');
-    await fireEvent(screen.getByLabelText('Renewal reminders'), 'valueChange', false);
+    await pressControl('switch', 'Renewal reminders');
     await pressButton('Save details');
     await waitFor(() => expect(reminders.getScheduled()).toEqual([]));
   });
@@ -134,7 +157,7 @@ describe('the hours card', () => {
   });
 
   it('reports a failure to print', async () => {
-    const { printer } = await openTracker();
+    const { printer } = await openTracker({}, [buildCeuEntry({ date: today })]);
     printer.createPdf.mockRejectedValueOnce(new Error('ENOSPC'));
     await pressButton('Print card');
     expect(await screen.findByText(/The PDF couldn’t be made/)).toBeOnTheScreen();

@@ -55,7 +55,8 @@ interface TrackerProps {
 function Tracker({ summary, isCurrentPeriod }: TrackerProps): ReactElement {
   const navigation = useNavigation();
   const shareCard = useShareHoursCard(summary);
-  const { countedEntries, period, stateRule } = summary;
+  const { countedEntries, studyEntries, period, stateRule } = summary;
+  const hasEntries = countedEntries.length + studyEntries.length > 0;
   const earlierAction = { label: 'Earlier', onPress: () => navigation.navigate('CeuPeriods') };
 
   return (
@@ -63,12 +64,16 @@ function Tracker({ summary, isCurrentPeriod }: TrackerProps): ReactElement {
       isScrollable={false}
       header={isCurrentPeriod ? <TrackerHeader /> : <ScreenHeader title="Earlier period" />}
       footer={
-        <Button
-          label="Print card"
-          icon="print-outline"
-          isLoading={shareCard.isPending}
-          onPress={shareCard.run}
-        />
+        hasEntries ? (
+          <Button
+            label="Print card"
+            icon="print-outline"
+            isLoading={shareCard.isPending}
+            onPress={shareCard.run}
+          />
+        ) : (
+          <Button label="Log a class" icon="add" onPress={() => navigation.navigate('CeuEntry')} />
+        )
       }
     >
       <FlatList
@@ -100,17 +105,12 @@ function Tracker({ summary, isCurrentPeriod }: TrackerProps): ReactElement {
             illustration="hours"
             title="No hours yet."
             message="Pass an accredited course in Learn, or log a class you took elsewhere."
-            action={{
-              label: 'Log a class',
-              icon: 'add',
-              onPress: () => navigation.navigate('CeuEntry'),
-            }}
           />
         }
         ListFooterComponent={
           <View className="gap-4 pt-4">
-            <EntryGroup title="After your expiry date" entries={summary.entriesAfterExpiry} />
-            <EntryGroup title="Study hours" entries={summary.studyEntries} />
+            <EntryGroup title="After your expiration date" entries={summary.entriesAfterExpiry} />
+            <EntryGroup title="Study hours" entries={studyEntries} />
             {isCurrentPeriod && <TrackerSettings summary={summary} />}
             {stateRule && <StateRuleCard rule={stateRule} />}
           </View>

@@ -93,13 +93,13 @@ export function LicenseScreen(): ReactElement {
       <FormDateField
         control={control}
         name="licenseExpiry"
-        label="Expiry date"
+        label="Expiration date"
         hint="Your renewal period ends on this day. Update it each time you renew."
       />
       {hasExpiryDate && (
         <>
           <TextButton
-            label="Remove expiry date"
+            label="Remove expiration date"
             className="-my-2 self-start"
             onPress={() => setValue('licenseExpiry', null, { shouldDirty: true })}
           />

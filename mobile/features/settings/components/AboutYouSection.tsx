@@ -41,7 +41,7 @@ export function AboutYouSection({ profile }: { profile: Profile }): ReactElement
           subtitle={
             licenseExpiry
               ? `Expires ${formatCalendarDate(licenseExpiry)}`
-              : 'Name, number and expiry date'
+              : 'Name, number and expiration date'
           }
           icon="id-card-outline"
           tone="info"
