@@ -10,6 +10,7 @@ export { ConfirmationSheet } from './ConfirmationSheet';
 export { DateField, TimeField } from './DateField';
 export { DiscardGuard, type DiscardGuardHandle } from './DiscardGuard';
 export { Disclaimer, disclaimerTexts } from './Disclaimer';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Field } from './Field';
 export { FormDateField, FormSelectField, FormTextField } from './FormFields';

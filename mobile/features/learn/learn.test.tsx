@@ -5,7 +5,7 @@ import { buildArticle, buildCourse, buildLesson } from '@/test/builders/content'
 import { buildCompletions } from '@/test/builders/learn';
 import { buildPersonalProfile, buildProfile } from '@/test/builders/people';
 import { selectOption } from '@/test/fields';
-import { pressButton, pressControl, typeText } from '@/test/interactions';
+import { pressButton, pressControl, pressGuardedButton, typeText } from '@/test/interactions';
 import { openScreen, setOnline } from '@/test/renderApp';
 import { renderAppWithContent } from '@/test/renderAppWithContent';
 
@@ -27,6 +27,16 @@ describe('the Learn tab', () => {
     await pressControl('tab', 'Learn');
     await pressControl('radio', 'Instructor');
     expect(screen.getByText('Teaching')).toBeOnTheScreen();
+  });
+
+  it('lists no hands-on or teaching course on the Personal path', async () => {
+    await renderAppWithContent(
+      { courses: [buildCourse({ stage: ['consultant'] }), ...courses.slice(1)] },
+      { profile: [buildPersonalProfile()] },
+    );
+    await pressControl('tab', 'Learn');
+    expect(await screen.findByText('2 lessons · 10 min read')).toBeOnTheScreen();
+    expect(screen.queryByText('Teaching')).toBeNull();
   });
 
   it('shows habit articles and no CEU wording on the Personal path', async () => {
@@ -67,8 +77,14 @@ describe('a lesson', () => {
   it('leads to the next one when it is completed', async () => {
     await renderAppWithContent();
     await openScreen('Lesson', { lessonId: 'barrier-1' });
-    await pressButton('Complete and continue');
+    await pressGuardedButton('Complete and continue');
     expect(await screen.findByText('Ceramides seal the gaps.')).toBeOnTheScreen();
+  });
+
+  it('states the accreditation when the course page was skipped', async () => {
+    await renderAppWithContent({}, { profile: [buildProfile({ state: 'OH' })] });
+    await openScreen('Lesson', { lessonId: 'barrier-1' });
+    expect(await screen.findByText('Not accredited in Ohio')).toBeOnTheScreen();
   });
 
   it('stays closed when it is reached out of order', async () => {
@@ -126,6 +142,19 @@ describe('a progress card', () => {
     await pressButton('Save name');
     await pressButton('Share progress card');
     expect(printer.createPdf.mock.lastCall[0]).toContain('Dana Whitlock');
+  });
+
+  it('prints a name that was corrected on the Personal path', async () => {
+    const { printer } = await renderAppWithContent(
+      {},
+      { profile: [buildPersonalProfile({ name: 'Dnaa' })] },
+    );
+    await openScreen('StudyProgress');
+    await pressButton('Change your name');
+    await typeText('Full name', 'Dana');
+    await pressButton('Save name');
+    await pressButton('Share progress card');
+    expect(printer.createPdf.mock.lastCall[0]).toContain('Dana');
   });
 
   it('prints what an instructor typed for a student', async () => {

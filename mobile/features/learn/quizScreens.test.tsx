@@ -1,9 +1,10 @@
+import { buildPersonalProfile } from '@/test/builders/people';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { SAVE_FAILED_MESSAGE } from '@/hooks/useCommit';
 import { buildContent, buildCourse, buildQuizQuestions } from '@/test/builders/content';
-import { pressButton, pressControl } from '@/test/interactions';
+import { pressButton, pressControl, pressGuardedButton } from '@/test/interactions';
 import { openScreen, readStoredRecords, restartApp } from '@/test/renderApp';
 import { renderAppWithContent } from '@/test/renderAppWithContent';
 
@@ -25,6 +26,12 @@ describe('a quiz', () => {
     expect(await readStoredRecords('ceuEntries')).toMatchObject([
       { courseId: 'barrier', hours: 1 },
     ]);
+  });
+
+  it('has no license wording on the Personal path', async () => {
+    await renderAppWithContent({ quizQuestions }, { profile: [buildPersonalProfile()] });
+    await submitAnswer('Right');
+    expect(screen.queryByText(/CEU|accredited|license|added/i)).toBeNull();
   });
 
   it('records no hours on a fail', async () => {
@@ -99,7 +106,7 @@ describe('practice', () => {
     await pressButton('Practice what you missed');
     await pressControl('radio', option);
     await pressButton('Check answer');
-    await pressButton('Continue');
+    await pressGuardedButton('Continue');
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 

@@ -11,11 +11,11 @@ import { Shortcuts } from './Shortcuts';
 
 export function ProfessionalHome(): ReactElement {
   const navigation = useNavigation();
-  const { careerStage } = useProfile();
+  const isStudent = useProfile().careerStage === 'student';
 
   return (
     <>
-      {careerStage === 'student' ? <CourseProgressCard /> : <CeuSummaryCard />}
+      {isStudent ? <CourseProgressCard /> : <CeuSummaryCard />}
       <SectionHeader title="Next lesson" />
       <NextLessonCard />
       <RecentClients />
@@ -27,12 +27,19 @@ export function ProfessionalHome(): ReactElement {
             tone: 'primary',
             onPress: () => navigation.navigate('LabelScanner'),
           },
-          {
-            label: 'Log hours',
-            icon: 'ribbon-outline',
-            tone: 'warning',
-            onPress: () => navigation.navigate('CeuEntry'),
-          },
+          isStudent
+            ? {
+                label: 'Practice',
+                icon: 'repeat-outline',
+                tone: 'warning',
+                onPress: () => navigation.navigate('Practice'),
+              }
+            : {
+                label: 'Log hours',
+                icon: 'ribbon-outline',
+                tone: 'warning',
+                onPress: () => navigation.navigate('CeuEntry'),
+              },
         ]}
       />
     </>

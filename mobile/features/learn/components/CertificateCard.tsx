@@ -11,10 +11,8 @@ import { buildCertificateDocument } from '../documents/certificateDocument';
 import { useLearner } from '../hooks/useLearner';
 
 export function CertificateCard({ entry }: { entry: CeuEntry }): ReactElement {
-  const { courseTitle, recipientName, accreditation, facts } = buildCertificate(
-    entry,
-    useLearner(),
-  );
+  const learner = useLearner();
+  const { courseTitle, recipientName, accreditation, facts } = buildCertificate(entry, learner);
   return (
     <InverseSurface className="rounded-sheet">
       <View className="gap-3 px-5 pb-7 pt-4">
@@ -29,9 +27,9 @@ export function CertificateCard({ entry }: { entry: CeuEntry }): ReactElement {
             {courseTitle}
           </Text>
           {recipientName !== '' && <Text variant="secondary">Awarded to {recipientName}</Text>}
-          <Text variant="secondary">{accreditation}</Text>
+          {learner.isProfessional && <Text variant="secondary">{accreditation}</Text>}
         </View>
-        <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+        <View className="flex-row flex-wrap justify-between gap-2">
           {facts.map(({ label, value }) => (
             <View key={label} className="max-w-full">
               <Text variant="overline">{label}</Text>

@@ -1,11 +1,10 @@
+import { describeCourse } from '../describeCourse';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Card, ProgressBar, Text } from '@/components/ui';
-import { formatCourseHours, isAccreditedIn } from '@/features/ceu';
 import { Cover } from '@/features/content';
-import { formatCount } from '@/lib/text';
 
 import type { CourseProgress } from '../courseProgress';
 import { useLearner } from '../hooks/useLearner';
@@ -22,9 +21,8 @@ function CourseStatus({ progress }: CourseCardProps): ReactElement {
 
 export function CourseCard({ progress }: CourseCardProps): ReactElement {
   const navigation = useNavigation();
-  const { state } = useLearner();
-  const { course, lessons } = progress;
-  const hoursText = formatCourseHours(course.ceuHours, isAccreditedIn(course, state));
+  const learner = useLearner();
+  const { course } = progress;
   return (
     <Card
       padding="compact"
@@ -35,7 +33,7 @@ export function CourseCard({ progress }: CourseCardProps): ReactElement {
       <View className="flex-1">
         <Text variant="rowTitle">{course.title}</Text>
         <Text variant="secondary" className="mb-2">
-          {formatCount(lessons.length, 'lesson')} · {hoursText}
+          {describeCourse(progress, learner)}
         </Text>
         <CourseStatus progress={progress} />
       </View>

@@ -5,13 +5,15 @@ import { EmptyState, SectionHeader, SingleChoiceChips } from '@/components/ui';
 import { type CareerStage, careerStageLabels } from '@/features/profile';
 import { buildOptions } from '@/lib/options';
 
-import { useCourseProgress } from '../hooks/useCourseProgress';
+import { useCourseProgress, useCurriculum } from '../hooks/useCourseProgress';
 import { CourseCard } from './CourseCard';
 
-/** Starts filtered to `careerStage`. Without one, it lists every course and offers no filter. */
+/** Starts filtered to `careerStage`. Without one, it lists the curriculum and offers no filter. */
 export function CourseList({ careerStage }: { careerStage: CareerStage | null }): ReactElement {
   const [stage, setStage] = useState<CareerStage | 'all'>(careerStage ?? 'all');
-  const courses = (useCourseProgress() ?? []).filter(
+  const allCourses = useCourseProgress() ?? [];
+  const curriculum = useCurriculum() ?? [];
+  const courses = (careerStage ? allCourses : curriculum).filter(
     ({ course }) => stage === 'all' || course.stage.includes(stage),
   );
   // The user's own stage comes first, so that its chip is never scrolled out of view.

@@ -1,3 +1,4 @@
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ interface CurriculumSummaryProps {
 }
 
 export function CurriculumSummary({ courses, children }: CurriculumSummaryProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const lessonCount = sumValues(courses.map(({ lessons }) => lessons.length));
   const completedCount = sumValues(courses.map(({ completedLessonCount }) => completedLessonCount));
   const passedCount = courses.filter(({ isPassed }) => isPassed).length;
@@ -23,11 +25,11 @@ export function CurriculumSummary({ courses, children }: CurriculumSummaryProps)
       <ProgressRing
         label={`${completedCount} of ${lessonCount} lessons completed`}
         progress={completedCount / Math.max(lessonCount, 1)}
-        size={120}
+        size={isNarrow ? 88 : 124}
       >
-        <Text variant="title">{completedCount}</Text>
+        <Text variant={isNarrow ? 'subheading' : 'title'}>{completedCount}</Text>
         <Text variant="caption" maxFontSizeMultiplier={1.1} className="-mt-1">
-          of {lessonCount} lessons
+          {isNarrow ? `of ${lessonCount}` : `of ${lessonCount} lessons`}
         </Text>
       </ProgressRing>
       <View className="grow basis-24 items-start gap-1">

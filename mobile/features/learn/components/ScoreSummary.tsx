@@ -10,7 +10,7 @@ import type { AskedQuestion } from '../schema';
 interface ScoreSummaryProps {
   questions: readonly AskedQuestion[];
   title: string;
-  detail: string;
+  detail?: string;
 }
 
 export function ScoreSummary({ questions, title, detail }: ScoreSummaryProps): ReactElement {
@@ -32,7 +32,7 @@ export function ScoreSummary({ questions, title, detail }: ScoreSummaryProps): R
         {title}
       </Text>
       <Text variant="secondary" className="text-center">
-        {correctCount} of {questions.length} correct · {detail}
+        {correctCount} of {questions.length} correct{detail && ` · ${detail}`}
       </Text>
     </View>
   );

@@ -11,6 +11,9 @@ import {
 } from '../schema';
 import { useLearner } from './useLearner';
 
+/** Consultants' courses teach no hands-on service, so they also suit the Personal path. */
+const PERSONAL_COURSE_STAGE = 'consultant';
+
 /** Progress in every published course. Undefined until content has been downloaded. */
 export function useCourseProgress(): CourseProgress[] | undefined {
   const catalog = useCatalog();
@@ -29,6 +32,6 @@ export function useCourseProgress(): CourseProgress[] | undefined {
 /** Progress in the courses of the user's stage, and in any other that they started. */
 export function useCurriculum(): CourseProgress[] | undefined {
   const courses = useCourseProgress();
-  const { careerStage } = useLearner();
-  return courses && filterCurriculum(courses, careerStage);
+  const { isProfessional, careerStage } = useLearner();
+  return courses && filterCurriculum(courses, isProfessional ? careerStage : PERSONAL_COURSE_STAGE);
 }

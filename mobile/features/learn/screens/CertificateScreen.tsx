@@ -1,11 +1,12 @@
+import { MissingRecordScreen } from '@/features/people';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { EmptyState, Screen, ScreenHeader, Text } from '@/components/ui';
+import { Screen, ScreenHeader, Text } from '@/components/ui';
 import { ceuEntryCollection } from '@/features/ceu';
 import { useRecord } from '@/store';
 
-import { AddNameRow } from '../components/AddNameRow';
+import { PrintedNameRow } from '../components/PrintedNameRow';
 import { CertificateCard, PrintCertificateButton } from '../components/CertificateCard';
 import { CourseCard } from '../components/CourseCard';
 import { useCourseProgress } from '../hooks/useCourseProgress';
@@ -13,23 +14,22 @@ import { useCourseProgress } from '../hooks/useCourseProgress';
 export function CertificateScreen({ route }: StaticScreenProps<{ entryId: string }>): ReactElement {
   const entry = useRecord(ceuEntryCollection, route.params.entryId);
   const progress = useCourseProgress()?.find(({ course }) => course.id === entry?.courseId);
-  const header = <ScreenHeader title="Certificate" />;
 
   if (!entry) {
     return (
-      <Screen header={header}>
-        <EmptyState
-          illustration="hours"
-          title="This certificate was removed"
-          message="Pass the course’s quiz to earn it again."
-        />
-      </Screen>
+      <MissingRecordScreen
+        title="This certificate was removed"
+        message="Pass the course’s quiz to earn it again."
+      />
     );
   }
   return (
-    <Screen header={header} footer={<PrintCertificateButton entry={entry} />}>
+    <Screen
+      header={<ScreenHeader title="Certificate" />}
+      footer={<PrintCertificateButton entry={entry} />}
+    >
       <CertificateCard entry={entry} />
-      <AddNameRow />
+      <PrintedNameRow />
       {progress && <CourseCard progress={progress} />}
       <Text variant="caption" className="text-center">
         This certificate is yours to keep, even if the course changes.

@@ -1,13 +1,9 @@
+import { describeCourse } from '../describeCourse';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button, ListGroup, ListRow, Screen, ScreenHeader, SectionHeader } from '@/components/ui';
-import {
-  ceuEntryCollection,
-  formatCourseHours,
-  getCourseEntryId,
-  isAccreditedIn,
-} from '@/features/ceu';
+import { ceuEntryCollection, getCourseEntryId } from '@/features/ceu';
 import { Cover, MissingContentScreen, useContent } from '@/features/content';
 import { ReadingHeader } from '@/features/library';
 import { formatTimestamp } from '@/lib/dates';
@@ -101,13 +97,13 @@ function QuizSection({ progress }: SectionProps): ReactElement {
 
 export function CourseScreen({ route }: StaticScreenProps<{ courseId: string }>): ReactElement {
   const navigation = useNavigation();
-  const { state } = useLearner();
+  const learner = useLearner();
   const courses = useCourseProgress();
   const progress = courses?.find(({ course }) => course.id === route.params.courseId);
   if (!progress) return <MissingContentScreen isUnpublished={courses !== undefined} />;
 
   const { course, lessons, completedLessonCount } = progress;
-  const hoursText = formatCourseHours(course.ceuHours, isAccreditedIn(course, state));
+
   return (
     <Screen
       header={<ScreenHeader title="Course" />}
@@ -115,7 +111,7 @@ export function CourseScreen({ route }: StaticScreenProps<{ courseId: string }>)
     >
       <Cover svg={course.coverSvg} size="banner" />
       <ReadingHeader
-        overline={`${formatCount(lessons.length, 'lesson')} · ${hoursText}`}
+        overline={describeCourse(progress, learner)}
         title={course.title}
         summary={course.summary}
       />

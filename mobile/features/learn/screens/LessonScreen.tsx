@@ -1,8 +1,10 @@
+import { AccreditationNotice } from '../components/AccreditationNotice';
 import {
   CommonActions,
   StackActions,
   type StaticScreenProps,
   useNavigation,
+  useNavigationState,
 } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -10,6 +12,7 @@ import { View } from 'react-native';
 import {
   BottomSheet,
   Button,
+  DoubleTapGuard,
   EmptyState,
   IconButton,
   ProgressBar,
@@ -45,8 +48,12 @@ function LessonReader({ lesson, progress }: LessonReaderProps): ReactElement {
   const [isListVisible, setIsListVisible] = useState(false);
   const { closeThenRun, runPendingAction } = useSheetAction(() => setIsListVisible(false));
 
-  const { course, lessons, nextLesson } = progress;
+  const { course, lessons, nextLesson, completedLessonCount } = progress;
   const isCompleted = lesson.id !== nextLesson?.id;
+  // Search and bookmarks skip the course page, which says what kind of hours a pass earns.
+  const hasSeenCoursePage = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'Course'),
+  );
 
   function showLesson(lessonId: string): void {
     navigation.dispatch(CommonActions.setParams({ lessonId }));
@@ -79,10 +86,12 @@ function LessonReader({ lesson, progress }: LessonReaderProps): ReactElement {
         />
       }
       footer={
-        <Button
-          label={isCompleted ? 'Continue' : 'Complete and continue'}
-          onPress={completeLesson.run}
-        />
+        <DoubleTapGuard>
+          <Button
+            label={isCompleted ? 'Continue' : 'Complete and continue'}
+            onPress={completeLesson.run}
+          />
+        </DoubleTapGuard>
       }
     >
       <ProgressBar label="Position in the course" progress={lesson.order / lessons.length} />
@@ -95,6 +104,7 @@ function LessonReader({ lesson, progress }: LessonReaderProps): ReactElement {
         </View>
         <BookmarkButton kind="lesson" id={lesson.id} />
       </View>
+      {completedLessonCount === 0 && !hasSeenCoursePage && <AccreditationNotice course={course} />}
       {lesson.videoUrl ? <LessonVideo url={lesson.videoUrl} /> : null}
       <Markdown source={lesson.body} />
       <BottomSheet

@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, EmptyState, ProgressBar, Screen, ScreenHeader } from '@/components/ui';
+import {
+  Button,
+  DoubleTapGuard,
+  EmptyState,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
 import { MissingContentScreen, type QuizQuestion } from '@/features/content';
 import { useCommit } from '@/hooks/useCommit';
 
@@ -78,7 +85,9 @@ function PracticeRound({ pool, onRestart }: RoundProps): ReactElement {
       header={<ScreenHeader title={`Practice ${currentIndex + 1} of ${questions.length}`} />}
       footer={
         isChecked ? (
-          <Button label="Continue" onPress={() => setCurrentIndex(checkedCount)} />
+          <DoubleTapGuard>
+            <Button label="Continue" onPress={() => setCurrentIndex(checkedCount)} />
+          </DoubleTapGuard>
         ) : (
           <Button
             label="Check answer"

@@ -11,7 +11,7 @@ import {
 import { MissingContentScreen } from '@/features/content';
 import { useRecord } from '@/store';
 
-import { AddNameRow } from '../components/AddNameRow';
+import { PrintedNameRow } from '../components/PrintedNameRow';
 import { CertificateCard, PrintCertificateButton } from '../components/CertificateCard';
 import { ScoreSummary } from '../components/ScoreSummary';
 import { useLearner } from '../hooks/useLearner';
@@ -36,7 +36,7 @@ function ReviewRow({ result }: ResultProps): ReactElement {
 }
 
 function PassedResult({ result }: ResultProps): ReactElement {
-  const { state } = useLearner();
+  const { isProfessional, state } = useLearner();
   const entry = useRecord(ceuEntryCollection, getCourseEntryId(result.courseId));
   const detail =
     entry && result.hasEarnedHours
@@ -44,18 +44,23 @@ function PassedResult({ result }: ResultProps): ReactElement {
       : 'hours already recorded';
   return (
     <Screen header={<ScreenHeader />} footer={entry && <PrintCertificateButton entry={entry} />}>
-      <ScoreSummary questions={result.questions} title="You passed" detail={detail} />
+      <ScoreSummary
+        questions={result.questions}
+        title="You passed"
+        detail={isProfessional ? detail : undefined}
+      />
       {entry && <CertificateCard entry={entry} />}
-      <AddNameRow />
       <ListGroup>
         <ReviewRow result={result} />
       </ListGroup>
+      <PrintedNameRow />
     </Screen>
   );
 }
 
 function FailedResult({ result }: ResultProps): ReactElement {
   const navigation = useNavigation();
+  const { isProfessional } = useLearner();
   const { courseId } = result;
   return (
     <Screen
@@ -68,7 +73,11 @@ function FailedResult({ result }: ResultProps): ReactElement {
         />
       }
     >
-      <ScoreSummary questions={result.questions} title="Not quite yet" detail="no hours added" />
+      <ScoreSummary
+        questions={result.questions}
+        title="Not quite yet"
+        detail={isProfessional ? 'no hours added' : undefined}
+      />
       <Notice
         message={`You need ${PASSING_SCORE}% to pass. Retake the quiz as often as you like; the questions are shuffled each time.`}
       />

@@ -9,7 +9,7 @@ import { useSharePdf } from '@/hooks/useSharePdf';
 import { formatCalendarDate, getToday } from '@/lib/dates';
 import { useRecords } from '@/store';
 
-import { AddNameRow } from '../components/AddNameRow';
+import { PrintedNameRow } from '../components/PrintedNameRow';
 import { CourseCard } from '../components/CourseCard';
 import { CurriculumSummary } from '../components/CourseProgressCard';
 import type { CourseProgress } from '../courseProgress';
@@ -79,7 +79,7 @@ export function StudyProgressScreen(): ReactElement {
       footer={<ShareProgressButton courses={curriculum} />}
     >
       <CurriculumSummary courses={curriculum} />
-      <AddNameRow />
+      <PrintedNameRow />
       {careerStage === 'instructor' && (
         <ListGroup>
           <ListRow

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   Button,
   DiscardGuard,
+  DoubleTapGuard,
   Notice,
   ProgressBar,
   Screen,
@@ -161,11 +162,13 @@ function RoutineBuilder({ person }: { person: Person }): ReactElement {
           <>
             {isLastPage && <WarningSummary warnings={warnings} />}
             {isErrorVisible && error ? <Notice tone="danger" message={error} /> : null}
-            <Button
-              label={isLastPage ? 'Save routine' : 'Continue'}
-              isLoading={isSaving}
-              onPress={submitPage}
-            />
+            <DoubleTapGuard>
+              <Button
+                label={isLastPage ? 'Save routine' : 'Continue'}
+                isLoading={isSaving}
+                onPress={submitPage}
+              />
+            </DoubleTapGuard>
           </>
         }
       >
