@@ -11,7 +11,7 @@ export function getMainFunctionLabel(ingredient: Ingredient): string {
 
 /** Returns a row's second line, such as "Coconut Oil · Emollient". */
 export function describeIngredient(ingredient: Ingredient): string {
-  return [getDistinctCommonName(ingredient), getMainFunctionLabel(ingredient)]
+  return [...new Set([getDistinctCommonName(ingredient), getMainFunctionLabel(ingredient)])]
     .filter(Boolean)
     .join(' · ');
 }

@@ -19,8 +19,10 @@ export function IngredientBadges({
   const flags = ingredient ? getFlags(ingredient) : [];
   const rating = ingredient?.comedogenic ?? null;
   const ratingFlag = flags.find(({ id }) => id === 'comedogenic');
-  if (ingredient && !isSensitivityMatch && flags.length === 0 && rating === null) {
-    return <Text variant="caption">No flag on file</Text>;
+  const ratingText = `Comedogenic ${rating} of ${MAX_COMEDOGENIC_RATING}`;
+
+  if (ingredient && !isSensitivityMatch && flags.length === 0) {
+    return <Text variant="caption">No flag on file{rating !== null && ` · ${ratingText}`}</Text>;
   }
 
   return (
@@ -32,12 +34,7 @@ export function IngredientBadges({
         .map(({ id, label, tone }) => (
           <Badge key={id} label={label} tone={tone} />
         ))}
-      {rating !== null && (
-        <Badge
-          label={`Comedogenic ${rating} of ${MAX_COMEDOGENIC_RATING}`}
-          tone={ratingFlag?.tone ?? 'neutral'}
-        />
-      )}
+      {rating !== null && <Badge label={ratingText} tone={ratingFlag?.tone ?? 'neutral'} />}
     </View>
   );
 }

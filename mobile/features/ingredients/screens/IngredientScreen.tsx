@@ -1,3 +1,6 @@
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { contraindicationLabels } from '@/constants/skin';
+import { isContraindicated, routineRules } from '@/lib/routineRules';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -44,12 +47,12 @@ function SensitivityButton({ inci, person, isCovered }: SensitivityButtonProps):
   const commit = useCommit();
   const showToast = useToast();
 
-  async function addSensitivity(): Promise<void> {
+  const { run: addSensitivity } = useAsyncAction(async () => {
     const sensitivities = addSensitivities(person.sensitivities ?? [], [inci]);
     if (await commit(patchSkinProfile(person.id, { sensitivities }))) {
       showToast({ message: `Added to ${formatPossessive(person)} sensitivities.` });
     }
-  }
+  });
 
   return isCovered ? (
     <Button
@@ -104,6 +107,16 @@ export function IngredientScreen({
           message={`${describeCoverage(resolveSensitivity(sensitivity))}.`}
         />
       ))}
+      {person.contraindications
+        ?.filter((key) => isContraindicated(ingredient.inci, key))
+        .map((key) => (
+          <Notice
+            key={key}
+            tone="warning"
+            title={contraindicationLabels[key]}
+            message={routineRules.contraindications[key].reason}
+          />
+        ))}
       <IngredientFacts ingredient={ingredient} />
       <Disclaimer variant="nonMedical" />
     </Screen>

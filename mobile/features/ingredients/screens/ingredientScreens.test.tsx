@@ -60,3 +60,17 @@ test('an ingredient is added to the chosen client’s sensitivities', async () =
     { sensitivities: ['nuts', 'Niacinamide'] },
   ]);
 });
+
+test('the detail page warns about the person’s contraindication', async () => {
+  const profile = buildProfile({ contraindications: ['pregnant_or_nursing'] });
+  await renderApp({ records: { profile: [profile] } });
+  await openScreen('Ingredient', { inci: 'Retinol' });
+
+  expect(await screen.findByText('Pregnant or nursing')).toBeOnTheScreen();
+});
+
+test('a low rating does not replace "No flag on file"', async () => {
+  await searchOffline('squalane');
+
+  expect(await screen.findByText('No flag on file · Comedogenic 1 of 5')).toBeOnTheScreen();
+});

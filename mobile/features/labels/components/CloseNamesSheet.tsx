@@ -22,7 +22,7 @@ function CloseNames({ text, onSelect }: CloseNamesProps): ReactElement {
   return (
     <>
       <Text color="textMuted">
-        Pick one only if the pack says so. Similar names can be different ingredients.
+        Pick one only if the label says so. Similar names can be different ingredients.
       </Text>
       <SearchField label="Search ingredients" value={query} onChangeText={setQuery} />
       <ListGroup>

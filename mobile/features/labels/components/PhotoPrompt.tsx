@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Illustration } from '@/components/illustrations';
-import { Button, Card, Text } from '@/components/ui';
+import { Button, Card, SummaryCard, Text } from '@/components/ui';
 import type { PhotoSource } from '@/services';
 
 const prompts = {
@@ -30,8 +30,9 @@ export function PhotoPrompt({ hasText, isReading, onPickPhoto }: PhotoPromptProp
   const idlePrompt = hasText ? prompts.next : prompts.first;
   const { title, message } = isReading ? prompts.reading : idlePrompt;
 
+  const Container = hasText ? Card : SummaryCard;
   return (
-    <Card className="gap-3">
+    <Container className="gap-3">
       <View className="flex-row items-center gap-3">
         <Illustration name="label" width={88} />
         <View className="flex-1" aria-live="polite">
@@ -61,6 +62,6 @@ export function PhotoPrompt({ hasText, isReading, onPickPhoto }: PhotoPromptProp
           />
         </View>
       </View>
-    </Card>
+    </Container>
   );
 }

@@ -124,7 +124,7 @@ export function LabelScannerScreen({
       <TextField
         label="Ingredient list"
         placeholder="Or type or paste it: Water, Glycerin, …"
-        hint={hasText ? 'Compare it with the pack and fix anything that is missing.' : undefined}
+        hint={hasText ? 'Compare it with the label and fix anything missing.' : undefined}
         error={textError}
         className={hasText ? 'h-56' : ''}
         multiline

@@ -1,3 +1,4 @@
+import { MissingRecordScreen } from '@/features/people';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -5,7 +6,6 @@ import {
   ActionSheet,
   ConfirmationSheet,
   Disclaimer,
-  EmptyState,
   IconButton,
   Screen,
   ScreenHeader,
@@ -36,14 +36,10 @@ export function SavedScanScreen({
 
   if (!scan || !person) {
     return (
-      <Screen header={<ScreenHeader title="Saved scan" />}>
-        <EmptyState
-          illustration="label"
-          title="This scan was deleted"
-          message="Scan the label again to check it."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      </Screen>
+      <MissingRecordScreen
+        title="This scan was deleted"
+        message="Scan the label again to check it."
+      />
     );
   }
   return (

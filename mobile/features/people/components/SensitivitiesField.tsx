@@ -51,7 +51,8 @@ function AddSensitivitySheet({
     <BottomSheet
       title="Add a sensitivity"
       isVisible={isVisible}
-      onClose={onClose}
+      // Dismissing the sheet keeps a typed sensitivity, which would otherwise go unchecked.
+      onClose={() => addAndClose()}
       footer={
         <Button
           label="Add to the list"

@@ -41,6 +41,14 @@ describe('the skin profile', () => {
     await saveAndExpect('clients', { sensitivities: ['nuts', 'Lanolin'] });
   });
 
+  it('keeps a typed sensitivity when its sheet is dismissed', async () => {
+    await openSkinProfile('client-maya');
+    await pressButton('Add a sensitivity');
+    await typeText('Ingredient or group', 'nuts');
+    await pressButton('Close');
+    await saveAndExpect('clients', { sensitivities: ['nuts'] });
+  });
+
   it('returns to unanswered when the last sensitivity is removed', async () => {
     await openSkinProfile('client-maya', { sensitivities: ['fragrance'] });
     await pressButton('Remove fragrance');

@@ -19,7 +19,10 @@ const appearances = {
 } as const;
 
 /** Says what the checks could not cover, so that silence is not mistaken for a pass. */
-function CoverageNotices({ person }: { person: Person }): ReactElement {
+function CoverageNotices({
+  person,
+  steps,
+}: Pick<WarningListProps, 'person' | 'steps'>): ReactElement {
   const navigation = useNavigation();
   const unansweredFields = (['contraindications', 'sensitivities'] as const).filter(
     (field) => person[field] === null,
@@ -27,6 +30,8 @@ function CoverageNotices({ person }: { person: Person }): ReactElement {
   const textOnlyNames = (person.sensitivities ?? [])
     .filter((text) => resolveSensitivity(text).kind === 'text')
     .map((text) => `“${text}”`);
+  const hasRestrictions = Boolean(person.sensitivities?.length || person.contraindications?.length);
+  const unscannedCount = steps.filter((step) => step.labelIngredients.length === 0).length;
 
   return (
     <>
@@ -39,6 +44,14 @@ function CoverageNotices({ person }: { person: Person }): ReactElement {
             label: 'Answer now',
             onPress: () => navigation.navigate('SkinProfile', { personId: person.id }),
           }}
+        />
+      )}
+      {hasRestrictions && unscannedCount > 0 && (
+        <Notice
+          tone="neutral"
+          icon="scan-outline"
+          title={`${formatCount(unscannedCount, 'step')} checked by name and actives only`}
+          message="Open a step and use a label scan to check its full ingredient list."
         />
       )}
       {textOnlyNames.length > 0 && (
@@ -80,7 +93,7 @@ export function WarningList({ warnings, person, steps, onChange }: WarningListPr
           action={fix ? { label: fix.label, onPress: () => applyFix(fix) } : undefined}
         />
       ))}
-      <CoverageNotices person={person} />
+      <CoverageNotices person={person} steps={steps} />
     </>
   );
 }
