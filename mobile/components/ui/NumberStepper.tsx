@@ -17,6 +17,8 @@ interface NumberStepperProps {
   step?: number;
   /** A short suffix, such as "min". */
   unit?: string;
+  /** A second line under `label`. */
+  detail?: string;
 }
 
 interface TextEdit {
@@ -44,6 +46,7 @@ export function NumberStepper({
   max,
   step = 1,
   unit = '',
+  detail,
 }: NumberStepperProps): ReactElement {
   const { haptics } = useServices();
   const [edit, setEdit] = useState<TextEdit | null>(null);
@@ -68,9 +71,10 @@ export function NumberStepper({
   return (
     <View className="gap-1 py-2.5">
       <View className="flex-row items-center">
-        <Text variant="rowTitle" className="flex-1 pr-2">
-          {label}
-        </Text>
+        <View className="flex-1 pr-2">
+          <Text variant="rowTitle">{label}</Text>
+          {detail ? <Text variant="caption">{detail}</Text> : null}
+        </View>
         <IconButton
           icon="remove"
           label={`Decrease ${label}`}

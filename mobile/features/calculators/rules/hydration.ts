@@ -1,9 +1,9 @@
+import { formatFluidOunces } from '@/lib/fluidOunces';
 import { clampValue, roundToDecimals, sumValues } from '@/lib/numbers';
 
 import type { CalculatorInputs } from '../schema';
 
 export const KG_PER_POUND = 0.45359237;
-const LITERS_PER_FLUID_OUNCE = 0.0295735;
 const MIN_LITERS = 1.5;
 const MAX_LITERS = 4.5;
 const LIFE_STAGE_LITERS = { neither: 0, pregnant: 0.3, nursing: 0.7 };
@@ -43,9 +43,7 @@ export function calculateHydrationNeed({
 }
 
 export function formatVolume(liters: number, unitSystem: UnitSystem): string {
-  return unitSystem === 'us'
-    ? `${Math.round(liters / LITERS_PER_FLUID_OUNCE)} oz`
-    : `${roundToDecimals(liters, 2)} L`;
+  return unitSystem === 'us' ? formatFluidOunces(liters) : `${roundToDecimals(liters, 2)} L`;
 }
 
 export function describeExerciseChange(inputs: HydrationInputs, unitSystem: UnitSystem): string {

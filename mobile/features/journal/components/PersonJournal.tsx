@@ -1,3 +1,4 @@
+import { HabitLinks } from './HabitLinks';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { SectionList, View } from 'react-native';
@@ -110,6 +111,7 @@ export function PersonJournal({ person, isTab = false }: PersonJournalProps): Re
               <NotesOverview person={person} hasVisitNotes={notes.length > 0} />
             )}
             {segment === 'routines' && <PersonRoutines personId={personId} />}
+            {segment === 'routines' && person.isMe && <HabitLinks />}
             {segment === 'analyses' && (
               <>
                 <PersonAnalyses personId={personId} />

@@ -1,3 +1,4 @@
+import { formatFluidOunces } from '@/lib/fluidOunces';
 import type { ReactElement } from 'react';
 
 import { ListGroup, MultipleChoiceChips, NumberStepper, SectionHeader } from '@/components/ui';
@@ -28,6 +29,7 @@ export function LogFields({ values, onChange }: LogFieldsProps): ReactElement {
         />
         <NumberStepper
           label="Water"
+          detail={formatFluidOunces(values.waterL)}
           {...WATER_RANGE}
           value={values.waterL}
           onChange={(waterL) => onChange({ waterL })}

@@ -44,6 +44,10 @@ function InsightDetails({ insights }: { insights: Insights }): ReactElement {
   // Consistency has no bars of its own: it is marked under every habit.
   const habit = selection.factor === 'consistency' ? 'sleep' : selection.factor;
 
+  function isCharted(pattern: Selection): boolean {
+    return pattern.factor === selection.factor && pattern.concern === selection.concern;
+  }
+
   return (
     <>
       <SegmentedControl
@@ -66,7 +70,11 @@ function InsightDetails({ insights }: { insights: Insights }): ReactElement {
       <ListGroup>
         {patterns.length === 0 && <PatternRow pattern={undefined} />}
         {patterns.map((pattern) => (
-          <PatternRow key={pattern.title} pattern={pattern} onPress={() => setSelection(pattern)} />
+          <PatternRow
+            key={pattern.title}
+            pattern={pattern}
+            onPress={isCharted(pattern) ? undefined : () => setSelection(pattern)}
+          />
         ))}
       </ListGroup>
       <HabitArticleCard habit={selection.factor} />

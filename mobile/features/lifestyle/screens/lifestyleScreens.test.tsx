@@ -4,7 +4,7 @@ import { addCalendarDays, getToday } from '@/lib/dates';
 import { buildLog, buildLogs, buildShortNightLogs } from '@/test/builders/lifestyle';
 import { buildPersonalProfile } from '@/test/builders/people';
 import { pressButton, pressControl, typeText } from '@/test/interactions';
-import { openScreen, readStoredRecords } from '@/test/renderApp';
+import { openScreen, readStoredRecords, renderApp } from '@/test/renderApp';
 import { renderAppWithContent } from '@/test/renderAppWithContent';
 
 const today = getToday();
@@ -85,4 +85,18 @@ describe('insights', () => {
     await pressControl('radio', 'Sun');
     expect(screen.getByText('15 min')).toBeOnTheScreen();
   });
+});
+
+test('a professional reaches the log through "Me"', async () => {
+  await renderApp();
+  await openScreen('Client', { personId: 'me' });
+  await pressControl('radio', 'Routines');
+  await pressButton('Lifestyle Log');
+  expect(await screen.findByText('Concern Checklist')).toBeOnTheScreen();
+});
+
+test('the log shows water in fluid ounces too', async () => {
+  await renderApp();
+  await openScreen('LifestyleLog');
+  expect(await screen.findByText('68 oz')).toBeOnTheScreen();
 });
