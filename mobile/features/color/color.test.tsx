@@ -5,7 +5,7 @@ import { buildClient, buildPersonalProfile, buildPhoto } from '@/test/builders/p
 import { buildColorResult } from '@/test/builders/photoResults';
 import { buildPixels } from '@/test/builders/pixels';
 import type { FakeServices } from '@/test/fakeServices';
-import { pressButton, pressControl } from '@/test/interactions';
+import { doubleTapButton, pressButton, pressControl } from '@/test/interactions';
 import { openScreen, readStoredRecords, renderApp, setOnline } from '@/test/renderApp';
 
 const WARM_SKIN = '#C69265';
@@ -88,6 +88,15 @@ describe('sampling', () => {
 });
 
 describe('the result', () => {
+  it('is saved once after a double tap', async () => {
+    await renderResult();
+
+    await doubleTapButton('Save to your journal');
+
+    await screen.findByText('Saved to your journal');
+    expect(await readStoredRecords('colorResults')).toHaveLength(1);
+  });
+
   it.each([
     ['#D08A68', 'Correct with green'],
     ['#C39558', 'Correct with lavender'],

@@ -1,3 +1,4 @@
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -15,10 +16,10 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<'Welcome'>):
   const commit = useCommit();
   const [path, setPath] = useState<Profile['path']>('professional');
 
-  function continueOnboarding(): void {
+  const { run: continueOnboarding } = useAsyncAction(async () => {
     if (path === 'professional') navigation.navigate('CareerStage');
-    else void commit(putRecord(profileCollection, { ...DEFAULT_PROFILE, path }));
-  }
+    else await commit(putRecord(profileCollection, { ...DEFAULT_PROFILE, path }));
+  });
 
   return (
     <Screen
