@@ -65,4 +65,12 @@ describe('photos that are only on the server', () => {
     );
     expect(countRequests() - offlineRequestCount).toBe(3);
   });
+
+  it('are requested again after a server error', async () => {
+    const services = await openJournalOffline();
+    services.server.setHandler('GET /photos*', { status: 503 });
+    await setOnline(services, true);
+    services.server.setHandler('GET /photos*', { data: Uint8Array.of(1).buffer });
+    await waitFor(() => expect(screen.queryAllByText('Not downloaded yet')).toEqual([]));
+  });
 });

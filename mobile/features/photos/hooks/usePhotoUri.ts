@@ -1,3 +1,4 @@
+import { ApiError } from '@/lib/api';
 import { useEffect, useState } from 'react';
 
 import { useDownloadPhoto } from '@/features/sync';
@@ -16,6 +17,8 @@ export interface PhotoReference {
 export type PhotoUriState =
   { status: 'ready'; uri: string } | { status: 'loading' | 'unavailable'; uri?: undefined };
 
+const INITIAL_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
 const LOADING: PhotoUriState = { status: 'loading' };
 
 /** By path. A screen can show one photo at both sizes, which share a download. */
@@ -49,6 +52,11 @@ async function loadPhotoUri(
   return fileStorage.getUri(requestedPath);
 }
 
+function isTransientError(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return error.status === null || error.status === 429 || error.status >= 500;
+}
+
 /** Resolves a stored photo to a URI, and downloads it first if another phone took it. */
 export function usePhotoUri(
   { uri: path, remoteKey }: PhotoReference,
@@ -62,14 +70,26 @@ export function usePhotoUri(
   // `isOnline` and `remoteKey` are dependencies so that a failed download is tried again.
   useEffect(() => {
     let isCurrent = true;
-    void loadPhotoUri(services, downloadPhoto, path, size)
-      .catch(() => null)
-      .then((uri) => {
-        if (!isCurrent) return;
-        setResult({ path, state: uri ? { status: 'ready', uri } : { status: 'unavailable' } });
-      });
+    let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+    async function loadPhoto(retryDelayMs: number): Promise<void> {
+      const uri = await loadPhotoUri(services, downloadPhoto, path, size).catch(
+        (error: unknown) => {
+          if (isCurrent && isOnline && isTransientError(error)) {
+            const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+            retryTimeout = setTimeout(() => void loadPhoto(nextDelayMs), retryDelayMs);
+          }
+          return null;
+        },
+      );
+      if (!isCurrent) return;
+      setResult({ path, state: uri ? { status: 'ready', uri } : { status: 'unavailable' } });
+    }
+
+    void loadPhoto(INITIAL_RETRY_DELAY_MS);
     return () => {
       isCurrent = false;
+      clearTimeout(retryTimeout);
     };
   }, [downloadPhoto, isOnline, path, remoteKey, services, size]);
 
