@@ -78,6 +78,7 @@ function Tracker({ summary, isCurrentPeriod }: TrackerProps): ReactElement {
     >
       <FlatList
         data={countedEntries}
+        windowSize={5}
         contentContainerClassName="px-gutter pb-6 pt-1"
         // The goal sheet is a descendant. With the keyboard open, this list would consume its
         // first tap, and Android would dismiss it by detaching the clipped footer.

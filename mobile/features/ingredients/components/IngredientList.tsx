@@ -21,6 +21,7 @@ export function IngredientList({ ingredients, header }: IngredientListProps): Re
   return (
     <FlatList
       data={ingredients}
+      windowSize={5}
       keyExtractor={({ inci }) => inci}
       contentContainerClassName="px-gutter pb-6"
       keyboardShouldPersistTaps="handled"

@@ -77,6 +77,7 @@ export function ClientList(): ReactElement {
       </View>
       <FlatList
         data={matches}
+        windowSize={5}
         contentContainerClassName="grow px-gutter pb-6"
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -96,6 +96,7 @@ export function PersonJournal({ person, isTab = false }: PersonJournalProps): Re
     >
       <SectionList
         sections={sections}
+        windowSize={5}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={
           <View className="gap-4 px-gutter pt-1">

@@ -45,6 +45,7 @@ export function SavedScansScreen({
       </View>
       <FlatList
         data={visibleScans}
+        windowSize={5}
         contentContainerClassName="grow px-gutter pb-6"
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={

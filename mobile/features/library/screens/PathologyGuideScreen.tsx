@@ -80,6 +80,7 @@ export function PathologyGuideScreen(): ReactElement {
     >
       <SectionList
         sections={sections}
+        windowSize={5}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 24, paddingTop: 4 }}
         ListHeaderComponent={

@@ -32,6 +32,7 @@ export function PersonSheet({ onSelect, ...sheetProps }: PersonSheetProps): Reac
       )}
       <FlatList
         data={clients}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <ListRow title="Me" icon="person-outline" onPress={() => selectPerson(ME_ID)} />
