@@ -22,11 +22,15 @@ export async function doubleTapButton(name: string) {
   });
 }
 
-/** Presses a button inside a `DoubleTapGuard`, once that accepts touches. */
-export async function pressGuardedButton(name: string) {
+export async function waitForDoubleTapGuard() {
   await waitFor(() =>
     expect(screen.getByTestId('double-tap-guard')).toHaveProp('pointerEvents', 'auto'),
   );
+}
+
+/** Presses a button inside a `DoubleTapGuard`, once that accepts touches. */
+export async function pressGuardedButton(name: string) {
+  await waitForDoubleTapGuard();
   await pressButton(name);
 }
 

@@ -44,7 +44,7 @@ export function PaywallHero(): ReactElement {
           <LogoMark />
           <IconButton icon="close" label="Close" onPress={navigation.goBack} />
         </View>
-        <View className="grow justify-center gap-4 pb-4">
+        <View className="grow justify-center gap-4 py-2">
           <Text variant="title" role="heading">
             Lamella Premium
           </Text>

@@ -6,7 +6,13 @@ import { buildClient, buildProfile } from '@/test/builders/people';
 import { buildRoutine, buildStep, buildSunscreenStep } from '@/test/builders/routines';
 import { createFakeServices } from '@/test/fakeServices';
 import { pickTime } from '@/test/fields';
-import { pressButton, pressControl, pressGuardedButton, typeText } from '@/test/interactions';
+import {
+  pressButton,
+  pressControl,
+  pressGuardedButton,
+  typeText,
+  waitForDoubleTapGuard,
+} from '@/test/interactions';
 import { openScreen, readStoredRecords, renderApp, setOnline } from '@/test/renderApp';
 
 import type { Routine } from '../schema';
@@ -61,6 +67,7 @@ describe('builder', () => {
     expect(screen.getByRole('radio', { name: /Combination/ })).toBeChecked();
     await pressGuardedButton('Continue');
     await pressGuardedButton('Continue');
+    await waitForDoubleTapGuard();
     await pressButton('Fluid sunscreen');
     await pressControl('checkbox', 'Sunday');
 
@@ -82,6 +89,7 @@ describe('builder', () => {
     await pressControl('checkbox', 'Aspirin allergy');
     await pressGuardedButton('Continue');
     await pressGuardedButton('Continue');
+    await waitForDoubleTapGuard();
     await saveRoutine();
     expect(await readStoredRecords('profile')).toMatchObject([
       { contraindications: ['aspirin_allergy'] },
