@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/capture';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openPhotoTool } from '../support/photoTools';
 import { buildPremiumSettings, setBillingOutcome } from '../support/premium';
 
@@ -29,6 +29,20 @@ test('paywall without plans', async ({ phone }) => {
     await openPhotoTool(phone, 'Skin Analyzer');
     await captureScreen(phone, `premium/plans-${outcome}`);
   }
+});
+
+test('paywall after a store failure', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.openTab('Tools');
+  // `FakeBilling` reads its outcome from localStorage.
+  await phone.page.evaluate(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('SecurityError');
+    };
+  });
+  await phone.pressButton('Skin Analyzer');
+  await expect(phone.getText('Plans didn’t load')).toBeVisible();
+  await captureScreen(phone, 'premium/plans-failed');
 });
 
 test('subscription renewal', async ({ phone }) => {

@@ -1,3 +1,4 @@
+import { openClient } from '../support/journal';
 import { addCalendarDays, getToday } from '@/lib/dates';
 import { VERSION_KEY } from '@/store/storageFormat';
 import { buildCeuEntry } from '@/test/builders/ceu';
@@ -12,7 +13,13 @@ test('tabs', async ({ phone }) => {
       profile: [
         buildProfile({ name: 'Dana Whitlock', licenseExpiry: addCalendarDays(getToday(), 264) }),
       ],
-      ceuEntries: [buildCeuEntry({ hours: 2.5, date: addCalendarDays(getToday(), -3) })],
+      ceuEntries: [
+        buildCeuEntry({
+          hours: 2.5,
+          category: 'sanitation',
+          date: addCalendarDays(getToday(), -3),
+        }),
+      ],
       clients: ['Maya Reyes', 'Jordan Tate', 'Amara King', 'Lena Sato'].map((displayName) =>
         buildClient({ id: displayName, displayName }),
       ),
@@ -22,6 +29,10 @@ test('tabs', async ({ phone }) => {
   await captureScreen(phone, 'tabs/home-professional');
   await phone.openTab('Tools');
   await captureScreen(phone, 'tabs/tools');
+  await openClient(phone, 'Me');
+  await phone.getControl('radio', 'Routines').click();
+  await captureScreen(phone, 'tabs/me-routines');
+  await phone.pressButton('Back');
   await phone.openTab('Profile');
   await captureScreen(phone, 'tabs/profile');
   await phone.pressButton('Your path');

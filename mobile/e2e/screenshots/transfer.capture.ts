@@ -35,6 +35,16 @@ test('export', async ({ phone }) => {
   await captureScreen(phone, 'transfer/export-progress');
   for (const route of stalledRoutes) await route.abort();
   await captureScreen(phone, 'transfer/export-incomplete');
+
+  await phone.page.route(`${API_URL}/photos/*`, (route) => route.abort());
+  await phone.page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('QuotaExceededError');
+    };
+  });
+  await phone.pressButton('Try again');
+  await expect(phone.getText('The export wasn’t created')).toBeVisible();
+  await captureScreen(phone, 'transfer/export-failed');
 });
 
 test('import', async ({ phone, browser }) => {
@@ -55,4 +65,11 @@ test('import', async ({ phone, browser }) => {
   await captureScreen(otherPhone, 'transfer/import-damaged');
   await otherPhone.pickFile('Choose another file', file);
   await captureScreen(otherPhone, 'transfer/import-review');
+
+  // File writes never complete, which keeps the progress on screen.
+  await otherPhone.page.evaluate(() => {
+    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set() {} });
+  });
+  await otherPhone.pressButton('Import this file');
+  await captureScreen(otherPhone, 'transfer/import-progress');
 });
