@@ -11,6 +11,7 @@ pub mod error;
 mod events;
 mod health;
 pub mod jobs;
+mod json;
 pub mod labels;
 pub mod mail;
 mod middleware;

@@ -8,19 +8,15 @@ use utoipa_actix_web::AppExt;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::{ApiError, ErrorBody};
+use crate::json::build_json_config;
 use crate::{analysis, auth, content, entitlement, events, health, labels, photos, routines, sync};
 
-const MAX_JSON_BYTES: usize = 1024 * 1024;
-
 pub(crate) fn configure(config: &mut ServiceConfig) {
-    let json_config = web::JsonConfig::default()
-        .limit(MAX_JSON_BYTES)
-        .error_handler(|error, _| ApiError::from(error).into());
     let query_config =
         web::QueryConfig::default().error_handler(|_, _| ApiError::invalid_request().into());
     let path_config = web::PathConfig::default().error_handler(|_, _| ApiError::not_found().into());
     config
-        .app_data(json_config)
+        .app_data(build_json_config())
         .app_data(query_config)
         .app_data(path_config)
         .service(health::get_health)

@@ -7,6 +7,7 @@ use super::ReceiptVerifier;
 use super::repository::{Entitlement, EntitlementSource, load_entitlement, save_entitlement};
 use crate::auth::{AuthenticatedAccount, accounts};
 use crate::error::{ApiError, ErrorBody};
+use crate::json::DeferredJson;
 
 #[derive(Deserialize, ToSchema)]
 struct ReceiptRequest {
@@ -26,7 +27,7 @@ pub async fn get_entitlement(
 }
 
 /// Verify a store receipt and move its purchase to this account
-#[utoipa::path(tag = "entitlement", security(("session" = [])), responses(
+#[utoipa::path(tag = "entitlement", security(("session" = [])), request_body = ReceiptRequest, responses(
     (status = 200, body = Entitlement),
     (status = 422, description = "`invalid_receipt`, `subscriptions_unavailable`", body = ErrorBody),
     (status = 503, description = "`store_unreachable`", body = ErrorBody),
@@ -36,9 +37,10 @@ pub async fn submit_receipt(
     account: AuthenticatedAccount,
     pool: web::Data<PgPool>,
     verifier: web::Data<dyn ReceiptVerifier>,
-    body: web::Json<ReceiptRequest>,
+    body: DeferredJson<ReceiptRequest>,
 ) -> Result<web::Json<Entitlement>, ApiError> {
-    let purchase = verifier.verify_receipt(&body.receipt).await?;
+    let request = body.read_value().await?;
+    let purchase = verifier.verify_receipt(&request.receipt).await?;
     let mut transaction = accounts::lock_account(&pool, account.id).await?;
     save_entitlement(
         &mut transaction,

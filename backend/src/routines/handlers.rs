@@ -4,6 +4,7 @@ use super::RoutineEngine;
 use super::models::{GenerateRoutineRequest, RoutineDraft};
 use crate::entitlement::PremiumAccount;
 use crate::error::{ApiError, ErrorBody};
+use crate::json::DeferredJson;
 
 const MAX_SENSITIVITY_COUNT: usize = 100;
 const MAX_SENSITIVITY_LENGTH: usize = 300;
@@ -13,6 +14,7 @@ const MAX_SCORE: u8 = 100;
 #[utoipa::path(
     tag = "routines",
     security(("session" = [])),
+    request_body = GenerateRoutineRequest,
     responses(
         (status = 200, description = "The draft", body = RoutineDraft),
         (status = 403, description = "`premium_required`", body = ErrorBody),
@@ -23,8 +25,9 @@ const MAX_SCORE: u8 = 100;
 pub async fn generate_routine(
     _account: PremiumAccount,
     engine: web::Data<RoutineEngine>,
-    request: web::Json<GenerateRoutineRequest>,
+    body: DeferredJson<GenerateRoutineRequest>,
 ) -> Result<web::Json<RoutineDraft>, ApiError> {
+    let request = body.read_value().await?;
     validate_request(&request)?;
     Ok(web::Json(engine.generate_draft(&request)))
 }

@@ -4,6 +4,7 @@
 mod batch;
 mod handlers;
 mod models;
+mod push;
 mod repository;
 mod validation;
 

@@ -65,6 +65,22 @@ async fn protected_operations_reject_missing_and_unknown_tokens() {
 }
 
 #[tokio::test]
+async fn an_unknown_token_is_reported_before_an_invalid_body() {
+    let server = spawn_test_server().await;
+    let client = ApiClient::new(server.address, Some("unknown".to_owned()));
+    let mut generator = RequestGenerator::new(SEED);
+
+    for operation in generator
+        .list_operations()
+        .into_iter()
+        .filter(Operation::requires_session)
+    {
+        let request = generator.build_valid_request(&client, &operation);
+        assert_error(request.body("0"), 401, "unauthenticated").await;
+    }
+}
+
+#[tokio::test]
 async fn malformed_requests_get_no_server_error() {
     let server = spawn_test_server().await;
     let mut generator = RequestGenerator::new(SEED);
