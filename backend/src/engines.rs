@@ -17,8 +17,8 @@ impl Engines {
     pub fn load(settings: &Settings) -> anyhow::Result<Self> {
         Ok(Self {
             analysis: web::Data::new(AnalysisEngine::load(settings)?),
-            labels: web::Data::new(LabelEngine::load(settings)?),
-            routines: web::Data::new(RoutineEngine::load(settings)?),
+            labels: web::Data::new(LabelEngine::load()?),
+            routines: web::Data::new(RoutineEngine::load()?),
         })
     }
 }

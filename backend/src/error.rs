@@ -9,6 +9,8 @@ use utoipa::ToSchema;
 
 use crate::database;
 
+const OUTAGE_RETRY_DELAY: Duration = Duration::from_secs(5);
+
 /// The body of every error response.
 #[derive(Debug, Serialize, ToSchema)]
 pub struct ErrorBody {
@@ -111,7 +113,7 @@ impl From<sqlx::Error> for ApiError {
             "service_unavailable",
             message,
         )
-        .with_retry_after(Duration::from_secs(5))
+        .with_retry_after(OUTAGE_RETRY_DELAY)
         .with_cause(error)
     }
 }

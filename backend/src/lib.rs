@@ -4,6 +4,7 @@ pub mod analysis;
 pub mod auth;
 pub mod config;
 pub mod content;
+mod data_files;
 pub mod database;
 pub mod engines;
 pub mod entitlement;

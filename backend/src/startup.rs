@@ -25,7 +25,7 @@ use crate::middleware::{ClientRateLimiter, enforce_rate_limit, log_request};
 use crate::photos::PhotoStorage;
 use crate::{database, jobs, routes};
 
-/// Bounds the threads, and their memory, for file access, label parsing and image work.
+/// Bounds the threads, and their memory, for file access, label parsing and image headers.
 const BLOCKING_THREADS_PER_WORKER: usize = 8;
 
 /// What an entry point chooses: production passes real services, development and tests stand-ins.

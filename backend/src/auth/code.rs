@@ -3,6 +3,8 @@
 use sqlx::{PgConnection, PgPool};
 
 const DIGIT_COUNT: usize = 6;
+const CODE_COUNT: u32 = 10_u32.pow(DIGIT_COUNT as u32);
+/// The text of the mail, in `mail.rs`, states this value.
 const LIFETIME_MINUTES: i32 = 10;
 const MAX_FAILED_ATTEMPT_COUNT: i32 = 5;
 
@@ -13,7 +15,7 @@ impl SignInCode {
     pub fn generate() -> Self {
         Self(format!(
             "{:0DIGIT_COUNT$}",
-            rand::random_range(0..1_000_000)
+            rand::random_range(0..CODE_COUNT)
         ))
     }
 

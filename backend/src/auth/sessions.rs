@@ -12,6 +12,7 @@ use uuid::Uuid;
 use super::accounts::build_account_deleted_error;
 use crate::error::ApiError;
 
+const TOKEN_BYTES: usize = 32;
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::days(90);
 /// Limits writes to `last_used_at`, so that most requests only read.
 const LAST_USED_RESOLUTION: TimeDelta = TimeDelta::hours(1);
@@ -76,7 +77,7 @@ pub async fn create_session(
     connection: &mut PgConnection,
     account_id: Uuid,
 ) -> sqlx::Result<String> {
-    let token = hex::encode(rand::random::<[u8; 32]>());
+    let token = hex::encode(rand::random::<[u8; TOKEN_BYTES]>());
     sqlx::query!(
         "INSERT INTO sessions (token_hash, account_id) VALUES ($1, $2)",
         hash_token(&token),

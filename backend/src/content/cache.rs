@@ -15,6 +15,8 @@ use super::models::Content;
 use super::repository;
 use crate::error::ApiError;
 
+const ENTITY_TAG_BYTES: usize = 16;
+
 /// The response bodies for one revision of the content.
 pub struct EncodedContent {
     revision: Uuid,
@@ -55,7 +57,7 @@ fn encode_content(revision: Uuid, content: &Content) -> anyhow::Result<EncodedCo
     encoder.write_all(&json)?;
     Ok(EncodedContent {
         revision,
-        entity_tag: EntityTag::new_weak(hex::encode(&Sha256::digest(&json)[..16])),
+        entity_tag: EntityTag::new_weak(hex::encode(&Sha256::digest(&json)[..ENTITY_TAG_BYTES])),
         json: json.into(),
         gzipped_json: encoder.finish()?.into(),
     })

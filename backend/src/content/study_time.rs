@@ -4,6 +4,7 @@ const WORDS_PER_MINUTE: usize = 180;
 const MINUTES_PER_QUESTION: f64 = 1.85;
 const QUESTIONS_PER_QUIZ: f64 = 20.0;
 const MINUTES_PER_CREDIT_HOUR: f64 = 50.0;
+const QUARTERS_PER_HOUR: f64 = 4.0;
 
 /// Skips tokens that are only Markdown syntax, such as `##`, `|` and `[!TIP]`.
 pub fn count_words(markdown: &str) -> usize {
@@ -21,7 +22,8 @@ pub fn calculate_reading_minutes(markdown: &str) -> usize {
 pub fn calculate_course_hours(word_count: usize) -> f64 {
     let reading_minutes = word_count as f64 / WORDS_PER_MINUTE as f64;
     let quiz_minutes = MINUTES_PER_QUESTION * QUESTIONS_PER_QUIZ;
-    ((reading_minutes + quiz_minutes) / MINUTES_PER_CREDIT_HOUR * 4.0).floor() / 4.0
+    ((reading_minutes + quiz_minutes) / MINUTES_PER_CREDIT_HOUR * QUARTERS_PER_HOUR).floor()
+        / QUARTERS_PER_HOUR
 }
 
 #[cfg(test)]

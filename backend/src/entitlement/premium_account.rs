@@ -10,7 +10,7 @@ use crate::auth::AuthenticatedAccount;
 use crate::error::ApiError;
 
 /// Extractor for a signed-in account with an active entitlement. It fails with a 401 or a 403.
-pub struct PremiumAccount(pub AuthenticatedAccount);
+pub struct PremiumAccount;
 
 impl FromRequest for PremiumAccount {
     type Error = ApiError;
@@ -30,7 +30,7 @@ impl FromRequest for PremiumAccount {
                     message,
                 ));
             }
-            Ok(Self(account))
+            Ok(Self)
         })
     }
 }

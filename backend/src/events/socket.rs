@@ -15,9 +15,11 @@ use crate::auth::authenticate_token;
 use crate::error::ApiError;
 
 const PING_INTERVAL: Duration = Duration::from_secs(30);
+/// Lets a client miss one ping and answer the next one late.
 const CLIENT_TIMEOUT: Duration = Duration::from_secs(75);
 const CLOSE_TIMEOUT: Duration = Duration::from_secs(5);
 const MAX_FRAME_BYTES: usize = 1024;
+/// HTTP 401 in the private range of RFC 6455, section 7.4.2.
 const SESSION_ENDED_CLOSE_CODE: CloseCode = CloseCode::Other(4401);
 
 /// Subscribe to changes over a WebSocket

@@ -1,24 +1,9 @@
-use anyhow::Context;
 use label_parser::{Ingredient, IngredientLibrary, LabelEntry, ParseError};
-use serde::Deserialize;
 
 use super::models::{IngredientFlag, ParsedIngredient, ParsedLabel};
-use crate::config::Settings;
+use crate::data_files::{IngredientVocabulary, parse_ingredients, parse_vocabulary};
 
-const LIBRARY_JSON: &str = include_str!("../../../data/ingredients.json");
-const VOCABULARY_JSON: &str = include_str!("../../../data/ingredient-vocabulary.json");
 const UNKNOWN_FUNCTION: &str = "Unknown";
-
-#[derive(Deserialize)]
-struct IngredientVocabulary {
-    functions: Vec<IngredientFunction>,
-}
-
-#[derive(Deserialize)]
-struct IngredientFunction {
-    id: String,
-    label: String,
-}
 
 pub struct LabelEngine {
     library: IngredientLibrary,
@@ -26,12 +11,10 @@ pub struct LabelEngine {
 }
 
 impl LabelEngine {
-    pub fn load(_settings: &Settings) -> anyhow::Result<Self> {
+    pub fn load() -> anyhow::Result<Self> {
         Ok(Self {
-            library: IngredientLibrary::from_json(LIBRARY_JSON)
-                .context("failed to parse data/ingredients.json")?,
-            vocabulary: serde_json::from_str(VOCABULARY_JSON)
-                .context("failed to parse data/ingredient-vocabulary.json")?,
+            library: IngredientLibrary::new(parse_ingredients()?),
+            vocabulary: parse_vocabulary()?,
         })
     }
 

@@ -19,7 +19,7 @@ pub async fn parse_label(
     engine: web::Data<LabelEngine>,
     request: web::Json<ParseLabelRequest>,
 ) -> Result<web::Json<ParsedLabel>, ApiError> {
-    // Junk at the length limit takes tens of milliseconds, which would stall an async worker.
+    // Text at the length limit can take tens of milliseconds, which would stall an async worker.
     let label = web::block(move || engine.parse_label(&request.text))
         .await
         .context("label parser task failed")??;

@@ -103,6 +103,7 @@ impl PhotoDirectory {
             .await
     }
 
+    /// Spreads the files over 256 subdirectories, by the first byte of `file_id`.
     fn resolve_shard(&self, file_id: Uuid) -> PathBuf {
         self.0.join(hex::encode(&file_id.as_bytes()[..1]))
     }

@@ -10,7 +10,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub(crate) use repository::delete_photos;
 pub use storage::PhotoStorage;
-pub use upload::{MAX_PHOTO_BYTES, MAX_PHOTO_PIXEL_COUNT, PhotoForm, PhotoUpload};
+pub use upload::{MAX_PHOTO_BYTES, PhotoForm, PhotoUpload};
 
 pub(crate) fn configure(config: &mut ServiceConfig) {
     config

@@ -1,6 +1,6 @@
 use std::collections::BTreeMap;
 
-use super::models::{Concern, GenerateRoutineRequest, LatestScores};
+use super::models::{Concern, GenerateRoutineRequest, LatestScores, MAX_SCORE};
 use super::rules::{SelectionRules, Treatment};
 
 /// How much each concern matters in one draft.
@@ -23,7 +23,7 @@ impl ConcernWeights {
         }
         if let Some(scores) = request.analysis {
             for (concern, score) in list_elevated_scores(rules, scores) {
-                *weights.entry(concern).or_default() += f64::from(score) / 100.0;
+                *weights.entry(concern).or_default() += f64::from(score) / f64::from(MAX_SCORE);
             }
         }
         Self(weights)
@@ -42,7 +42,7 @@ impl ConcernWeights {
     }
 
     /// Lowers the weights that `treatment` serves, so that the next choice favors other concerns.
-    pub fn discount(&mut self, treatment: &Treatment, reduction_per_benefit: f64) {
+    pub fn reduce_served_weights(&mut self, treatment: &Treatment, reduction_per_benefit: f64) {
         for (concern, benefit) in &treatment.benefits {
             if let Some(weight) = self.0.get_mut(concern) {
                 *weight *= 1.0 - reduction_per_benefit * benefit;

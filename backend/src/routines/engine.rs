@@ -1,6 +1,4 @@
 use anyhow::Context;
-use label_parser::Ingredient;
-use serde::Deserialize;
 
 use super::concerns::ConcernWeights;
 use super::models::{GenerateRoutineRequest, RoutineDraft};
@@ -8,18 +6,9 @@ use super::notes::build_notes;
 use super::restrictions::Restrictions;
 use super::rules::Rules;
 use super::selection::{select_botanicals, select_treatments};
-use super::sensitivities::{SensitivityGroup, SensitivityIndex};
+use super::sensitivities::SensitivityIndex;
 use super::steps::{build_steps, build_treatment_step, number_steps};
-use crate::config::Settings;
-
-const RULES_JSON: &str = include_str!("../../../data/routine-rules.json");
-const LIBRARY_JSON: &str = include_str!("../../../data/ingredients.json");
-const VOCABULARY_JSON: &str = include_str!("../../../data/ingredient-vocabulary.json");
-
-#[derive(Deserialize)]
-struct Vocabulary {
-    groups: Vec<SensitivityGroup>,
-}
+use crate::data_files::{ROUTINE_RULES_JSON, parse_ingredients, parse_vocabulary};
 
 pub struct RoutineEngine {
     rules: Rules,
@@ -27,17 +16,15 @@ pub struct RoutineEngine {
 }
 
 impl RoutineEngine {
-    pub fn load(_settings: &Settings) -> anyhow::Result<Self> {
-        Self::from_rules_json(RULES_JSON)
+    pub fn load() -> anyhow::Result<Self> {
+        Self::from_rules_json(ROUTINE_RULES_JSON)
     }
 
     pub fn from_rules_json(rules_json: &str) -> anyhow::Result<Self> {
-        let library: Vec<Ingredient> =
-            serde_json::from_str(LIBRARY_JSON).context("failed to parse data/ingredients.json")?;
-        let vocabulary: Vocabulary = serde_json::from_str(VOCABULARY_JSON)
-            .context("failed to parse data/ingredient-vocabulary.json")?;
+        let library = parse_ingredients()?;
+        let vocabulary = parse_vocabulary()?;
         Ok(Self {
-            rules: Rules::parse(rules_json, &library).context("invalid routine rules")?,
+            rules: Rules::parse(rules_json, &library).context("Invalid routine rules")?,
             sensitivity_index: SensitivityIndex::new(&library, &vocabulary.groups),
         })
     }

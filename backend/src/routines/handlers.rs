@@ -1,14 +1,13 @@
 use actix_web::{post, web};
 
 use super::RoutineEngine;
-use super::models::{GenerateRoutineRequest, RoutineDraft};
+use super::models::{GenerateRoutineRequest, MAX_SCORE, RoutineDraft};
 use crate::entitlement::PremiumAccount;
 use crate::error::{ApiError, ErrorBody};
 use crate::json::DeferredJson;
 
 const MAX_SENSITIVITY_COUNT: usize = 100;
 const MAX_SENSITIVITY_LENGTH: usize = 300;
-const MAX_SCORE: u8 = 100;
 
 /// Drafts a morning and evening routine for a skin profile. Nothing is stored.
 #[utoipa::path(

@@ -76,6 +76,8 @@ pub enum TimeOfDay {
     Pm,
 }
 
+pub const MAX_SCORE: u8 = 100;
+
 /// Scores from `POST /analysis`.
 #[derive(Debug, Clone, Copy, Deserialize, ToSchema)]
 pub struct LatestScores {

@@ -41,7 +41,7 @@ impl<'a> Restrictions<'a> {
             .sensitivities
             .iter()
             .filter(|text| !text.trim().is_empty())
-            .map(|text| index.resolve(text))
+            .map(|text| index.resolve_sensitivity(text))
             .collect();
         let mut limits = if is_reactive {
             selection.reactive_limits
@@ -67,8 +67,10 @@ impl<'a> Restrictions<'a> {
         let skin_types = product.skin_types.as_ref();
         if self.contraindications.iter().any(is_omitted_by) {
             Some(Exclusion::Contraindication)
-        } else if let Some(sensitivity) =
-            self.sensitivities.iter().find(|item| item.covers(product))
+        } else if let Some(sensitivity) = self
+            .sensitivities
+            .iter()
+            .find(|item| item.covers_product(product))
         {
             Some(Exclusion::Sensitivity(sensitivity.text))
         } else if !product
@@ -85,7 +87,7 @@ impl<'a> Restrictions<'a> {
         }
     }
 
-    pub fn allows(&self, product: &Product) -> bool {
+    pub fn allows_product(&self, product: &Product) -> bool {
         self.find_exclusion(product).is_none()
     }
 }

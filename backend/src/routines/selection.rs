@@ -33,9 +33,11 @@ pub fn select_treatments<'a>(
     {
         if let Some(exclusion) = restrictions.find_exclusion(&treatment.product) {
             selection.excluded.push((&treatment.product, exclusion));
-        } else if let Some(scheduled) = selection.schedule(rules, restrictions.limits, treatment) {
+        } else if let Some(scheduled) =
+            selection.schedule_treatment(rules, restrictions.limits, treatment)
+        {
             selection.scheduled.push(scheduled);
-            weights.discount(treatment, rules.selection.weight_reduction_per_benefit);
+            weights.reduce_served_weights(treatment, rules.selection.weight_reduction_per_benefit);
         }
     }
     selection
@@ -70,7 +72,7 @@ impl<'a> Selection<'a> {
     }
 
     /// Returns `None` when `treatment` does not fit beside those already scheduled.
-    fn schedule(
+    fn schedule_treatment(
         &self,
         rules: &Rules,
         limits: Limits,
@@ -116,7 +118,7 @@ impl<'a> Selection<'a> {
 }
 
 /// Returns the first suitable option, or else the last, which has no actives.
-pub fn select_basic<'a>(
+pub fn select_basic_product<'a>(
     options: &'a [Product],
     restrictions: &Restrictions,
     weights: &ConcernWeights,
@@ -128,7 +130,7 @@ pub fn select_basic<'a>(
                 .for_concern
                 .is_none_or(|concern| weights.contains(concern))
         })
-        .find(|option| restrictions.allows(option))
+        .find(|option| restrictions.allows_product(option))
         .unwrap_or(&options[options.len() - 1])
 }
 
@@ -141,7 +143,7 @@ pub fn select_botanicals<'a>(
         .botanicals
         .iter()
         .filter(|botanical| weights.score_treatment(botanical) > 0.0)
-        .filter(|botanical| restrictions.allows(&botanical.product))
+        .filter(|botanical| restrictions.allows_product(&botanical.product))
         .collect();
     std::iter::from_fn(|| take_best_candidate(&mut candidates, weights))
         .take(rules.selection.max_botanical_count)

@@ -4,11 +4,11 @@ use std::collections::{HashMap, HashSet};
 use std::iter;
 
 use label_parser::Ingredient;
-use serde::Deserialize;
 use unicode_normalization::UnicodeNormalization;
 use unicode_normalization::char::is_combining_mark;
 
 use super::rules::Product;
+use crate::data_files::SensitivityGroup;
 
 const IGNORED_WORDS: [&str; 6] = [
     "allergy",
@@ -20,13 +20,6 @@ const IGNORED_WORDS: [&str; 6] = [
 ];
 const MAX_EMBEDDED_NAME_WORD_COUNT: usize = 3;
 
-#[derive(Deserialize)]
-pub struct SensitivityGroup {
-    id: String,
-    label: String,
-    terms: Vec<String>,
-}
-
 pub struct Sensitivity<'a> {
     pub text: &'a str,
     /// False when the library has no group or ingredient by this name.
@@ -37,7 +30,7 @@ pub struct Sensitivity<'a> {
 
 impl Sensitivity<'_> {
     /// The product's name counts too: "peptides" covers "Peptide serum".
-    pub fn covers(&self, product: &Product) -> bool {
+    pub fn covers_product(&self, product: &Product) -> bool {
         let is_covered = |inci: &String| self.inci_names.contains(&inci.as_str());
         product.actives.iter().any(is_covered) || self.phrase.is_in(&product.search_text)
     }
@@ -122,7 +115,7 @@ impl SensitivityIndex {
         });
     }
 
-    pub fn resolve<'a>(&'a self, text: &'a str) -> Sensitivity<'a> {
+    pub fn resolve_sensitivity<'a>(&'a self, text: &'a str) -> Sensitivity<'a> {
         let mut words = split_words(text);
         words.retain(|word| !IGNORED_WORDS.contains(&word.as_str()));
         let phrase = Phrase::new(&words);
@@ -181,9 +174,12 @@ pub fn build_search_text(name: &str) -> String {
 
 /// Returns lowercase words without accents or punctuation.
 fn split_words(text: &str) -> Vec<String> {
-    let unaccented: String = text.nfkd().filter(|&c| !is_combining_mark(c)).collect();
+    let unaccented: String = text
+        .nfkd()
+        .filter(|&character| !is_combining_mark(character))
+        .collect();
     unaccented
-        .split(|c: char| !c.is_alphanumeric())
+        .split(|character: char| !character.is_alphanumeric())
         .filter(|word| !word.is_empty())
         .map(str::to_lowercase)
         .collect()

@@ -5,7 +5,7 @@ use super::models::{DraftStep, TimeOfDay};
 use super::notes::format_concerns;
 use super::restrictions::Restrictions;
 use super::rules::{EVERY_DAY, Product, Rules};
-use super::selection::{ScheduledTreatment, Selection, select_basic};
+use super::selection::{ScheduledTreatment, Selection, select_basic_product};
 
 const WEEKDAY_NAMES: [&str; 7] = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 
@@ -16,9 +16,9 @@ pub fn build_steps(
     weights: &ConcernWeights,
     selection: &Selection,
 ) -> Vec<DraftStep> {
-    let cleanser = select_basic(&rules.cleansers, restrictions, weights);
-    let moisturizer = select_basic(&rules.moisturizers, restrictions, weights);
-    let sunscreen = select_basic(&rules.sunscreens, restrictions, weights);
+    let cleanser = select_basic_product(&rules.cleansers, restrictions, weights);
+    let moisturizer = select_basic_product(&rules.moisturizers, restrictions, weights);
+    let sunscreen = select_basic_product(&rules.sunscreens, restrictions, weights);
     let build_steps_at = |time| {
         let mut treatments = selection.list_scheduled_at(time);
         treatments.sort_by_key(|item| item.treatment.layer);

@@ -18,6 +18,7 @@ const HIGHLIGHT_QUANTILE: f32 = 0.9;
 /// Bounds of the two frequency bands that `Measurements::sharpness` compares.
 const SHARPNESS_SIGMAS: [f32; 3] = [0.7, 1.4, 2.8];
 
+// Limits of a usable photo, in the units of `Measurements`.
 const MIN_EYE_DISTANCE: f32 = 40.0;
 const MAX_HEAD_ANGLE_DEGREES: f32 = 50.0;
 const MIN_HIGHLIGHT_LEVEL: f32 = 25.0;
@@ -25,6 +26,7 @@ const MAX_WHITE_FRACTION: f32 = 0.6;
 const MIN_VISIBLE_FRACTION: f32 = 0.15;
 const MIN_CHROMA: f32 = 2.0;
 
+// Thresholds of the warnings, in the same units.
 const BLURRY_SHARPNESS: f32 = 0.5;
 const UNDEREXPOSED_HIGHLIGHT_LEVEL: f32 = 75.0;
 const OVEREXPOSED_CLIPPED_FRACTION: f32 = 0.4;

@@ -44,14 +44,14 @@ async fn seed_items<Item: StarterItem>(connection: &mut PgConnection) -> anyhow:
             ids.insert(id.clone()),
             "Duplicate starter item: table={table_name} id={id}"
         );
-        let ledger_insert = sqlx::query!(
+        let seeded_item_insert = sqlx::query!(
             "INSERT INTO seeded_items (table_name, id) VALUES ($1, $2) ON CONFLICT DO NOTHING",
             table_name,
             id,
         )
         .execute(&mut *connection)
         .await?;
-        if ledger_insert.rows_affected() == 1 {
+        if seeded_item_insert.rows_affected() == 1 {
             item.insert(&id, connection).await.with_context(|| {
                 format!("Cannot insert starter item: table={table_name} id={id}")
             })?;

@@ -13,6 +13,7 @@ const MIN_KEY_LENGTH: usize = 4;
 const DAMAGED_KEY_LENGTHS: RangeInclusive<usize> = 4..=60;
 const MAX_LOST_LETTER_COUNT: usize = 9;
 const MAX_MISREAD_LETTER_COUNT: usize = 6;
+const LETTERS_PER_MISREAD_LETTER: usize = 4;
 const MIN_INTACT_WORD_LENGTH: usize = 3;
 /// A damaged word allows a cost of 1 for each letter, and an intact word for this many letters.
 const INTACT_LETTERS_PER_COST: usize = 4;
@@ -98,7 +99,8 @@ impl CorrectionIndex {
         let max_cost = key.len() - intact_length + intact_length / INTACT_LETTERS_PER_COST;
         let search_radius = max_cost + MIN_DAMAGE_MARGIN;
         let lengths = key.len() - MAX_LENGTH_DIFFERENCE..=key.len() + MAX_LOST_LETTER_COUNT;
-        let max_misread_count = (key.len() / 4).min(MAX_MISREAD_LETTER_COUNT);
+        let max_misread_count =
+            (key.len() / LETTERS_PER_MISREAD_LETTER).min(MAX_MISREAD_LETTER_COUNT);
         let matches: Vec<Correction> = self
             .find_candidates(key, lengths, MAX_LOST_LETTER_COUNT, max_misread_count)
             .filter(|candidate| intact_words.iter().all(|word| candidate.key.contains(word)))
@@ -171,6 +173,7 @@ fn join_fragments(words: &[&str], vocabulary: &Vocabulary) -> Vec<String> {
 /// Encodes the count of each character, up to 4, in unary. An edit sets and clears at most one bit.
 fn build_signature(key: &str) -> u128 {
     fold_word(key).bytes().fold(0, |signature, byte| {
+        // 32 counters of 4 bits. A digit shares the counter of a letter, which only admits more.
         let shift = byte % 32 * 4;
         let count_bits = (signature >> shift) & 0b111;
         signature | (((count_bits << 1) | 1) << shift)

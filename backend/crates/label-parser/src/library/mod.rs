@@ -90,10 +90,6 @@ impl IngredientLibrary {
         }
     }
 
-    pub fn from_json(json: &str) -> serde_json::Result<Self> {
-        serde_json::from_str(json).map(Self::new)
-    }
-
     pub fn ingredients(&self) -> &[Ingredient] {
         &self.ingredients
     }

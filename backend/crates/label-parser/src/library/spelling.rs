@@ -5,6 +5,7 @@ use super::Vocabulary;
 pub const EDIT_COST: usize = 4;
 const LOOKALIKE_COST: usize = 1;
 const MAX_ACRONYM_LENGTH: usize = 4;
+const MIN_SINGULAR_LENGTH: usize = 3;
 
 /// Stems that differ by an edit or two and name different substances. Where two stems match at
 /// the same index the first one wins, so a longer stem precedes its prefix.
@@ -105,7 +106,7 @@ fn get_max_edit_count(word_length: usize) -> usize {
 }
 
 fn is_plural_of(plural: &str, singular: &str) -> bool {
-    singular.len() >= 3 && plural.strip_suffix('s') == Some(singular)
+    singular.len() >= MIN_SINGULAR_LENGTH && plural.strip_suffix('s') == Some(singular)
 }
 
 pub fn is_different_substance(word: &str, target: &str) -> bool {

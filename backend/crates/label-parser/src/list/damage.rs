@@ -13,7 +13,7 @@ const MIN_LINE_BREAK_COUNT: usize = 2;
 const MAX_ITEMS_PER_LINE: usize = 8;
 const MIN_INEXACT_ITEM_COUNT: usize = 2;
 const MIN_INEXACT_ITEM_PERCENT: usize = 10;
-/// Bounds the time spent on junk: later unknown items are not looked up.
+/// Bounds the time spent on random text: later unknown items are not looked up.
 const MAX_UNKNOWN_COUNT: usize = 40;
 /// In text without visible damage, this admits a few clipped letters and no dropped or wrong one.
 const MAX_WRAPPED_CORRECTION_COST: usize = 3;

@@ -15,8 +15,10 @@ use crate::text::{Boundary, Token};
 /// A segment with this many names has lost its separators, so a space can end a name.
 const MIN_UNSEPARATED_NAME_COUNT: usize = 3;
 const MAX_SYNONYM_TOKEN_COUNT: usize = 16;
+/// A name this short can follow a slash without ending like the text before it.
+const MAX_SHORT_NAME_TOKEN_COUNT: usize = 2;
 const MAX_NOISE_WORD_LENGTH: usize = 2;
-/// A removal can expose the next name. Real chains are short; the limit bounds the time on junk.
+/// A removal can expose the next name. Real chains are short; the limit bounds the worst case.
 const MAX_PASS_COUNT: usize = 6;
 
 struct EdgeContext<'a> {
@@ -97,7 +99,7 @@ impl<'a> EdgeContext<'a> {
             Boundary::Slash => {
                 let last = &name[name.len() - 1];
                 are_synonym_endings(last, previous)
-                    || name.len() <= 2 && self.can_split(previous, last)
+                    || name.len() <= MAX_SHORT_NAME_TOKEN_COUNT && self.can_split(previous, last)
             }
             // "Rosa Alba (Rose) Water" continues after its annotation.
             _ if previous.bracket_depth > first.bracket_depth => {

@@ -10,7 +10,10 @@ use crate::text::{Token, build_key, tokenize};
 const MAX_NAME_TOKEN_COUNT: usize = 14;
 const MAX_CORRECTED_WORD_COUNT: usize = 8;
 const MAX_MISSPELLED_WORD_COUNT: usize = 3;
-/// Bounds the time spent on junk. Once a label has used these up, only exact names match.
+const MAX_COMMON_NAME_WORD_COUNT: usize = 3;
+/// A genus and a species.
+const MIN_LATIN_NAME_WORD_COUNT: usize = 2;
+/// Bounds the time spent on random text. After this many lookups, only exact names match.
 const MAX_CORRECTION_LOOKUP_COUNT: usize = 1_500;
 /// Subtracted from the score of each name, so that one long name beats two short ones.
 const NAME_PENALTY: usize = 2;
@@ -101,7 +104,9 @@ impl<'a> NameMatcher<'a> {
         // "Pomegranate (Punica Granatum) Extract", or "Olea Europaea (Olive) Oil" by its alias.
         let found = self.library.find_exact(&tokens[annotation.start..])?;
         let inci = &self.library.ingredients()[found.ingredient_index].inci;
-        let is_common_name_first = !found.is_alias && annotation.len() >= 2 && head.len() <= 3;
+        let is_common_name_first = !found.is_alias
+            && annotation.len() >= MIN_LATIN_NAME_WORD_COUNT
+            && head.len() <= MAX_COMMON_NAME_WORD_COUNT;
         (is_common_name_first || build_key(&tokenize(inci)).starts_with(&build_key(head)))
             .then_some(found)
     }

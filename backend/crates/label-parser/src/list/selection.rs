@@ -117,6 +117,7 @@ fn trim_block<'a, 'b>(vocabulary: &Vocabulary, block: &'a [Item<'b>]) -> &'a [It
         return &[];
     };
     let clause_count = block[first..=last].chunk_by(is_same_clause).count();
+    // Periods act as commas when more than two thirds of the items start a clause.
     let has_period_separators = clause_count > 1 && clause_count * 3 > (last - first + 1) * 2;
     let continues_list = |item: &Item| {
         item.boundary < Boundary::Colon

@@ -7,10 +7,11 @@ use proptest::test_runner::RngSeed;
 
 use crate::support::{LIBRARY, UNKNOWN, parse_names};
 
-const COMMON_NAME_COUNT: usize = 1_000;
+/// The library lists the most frequently printed names first.
+const FREQUENT_NAME_COUNT: usize = 1_000;
 
 fn generate_names() -> impl Strategy<Value = Vec<&'static str>> {
-    let ingredients = &LIBRARY.ingredients()[..COMMON_NAME_COUNT];
+    let ingredients = &LIBRARY.ingredients()[..FREQUENT_NAME_COUNT];
     let names: Vec<&str> = ingredients
         .iter()
         .map(|ingredient| ingredient.inci.as_str())
@@ -89,7 +90,9 @@ fn every_name_and_alias_resolves_to_its_ingredient() {
 
 #[test]
 fn an_ingredient_missing_from_the_library_is_rarely_read_as_another() {
-    let (retained, removed) = LIBRARY.ingredients().split_at(3_500);
+    const RETAINED_INGREDIENT_COUNT: usize = 3_500;
+    const MIN_NAMES_PER_MISREAD_NAME: usize = 200;
+    let (retained, removed) = LIBRARY.ingredients().split_at(RETAINED_INGREDIENT_COUNT);
     let library = IngredientLibrary::new(retained.to_vec());
 
     let misread_names: Vec<&str> = removed
@@ -101,7 +104,7 @@ fn an_ingredient_missing_from_the_library_is_rarely_read_as_another() {
         .collect();
 
     assert!(
-        misread_names.len() * 200 <= removed.len(),
+        misread_names.len() * MIN_NAMES_PER_MISREAD_NAME <= removed.len(),
         "misread_names={misread_names:?}"
     );
 }

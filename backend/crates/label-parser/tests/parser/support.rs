@@ -5,8 +5,9 @@ use label_parser::{IngredientLibrary, parse_label};
 pub const UNKNOWN: &str = "Unknown";
 
 pub static LIBRARY: LazyLock<IngredientLibrary> = LazyLock::new(|| {
-    IngredientLibrary::from_json(include_str!("../../../../../data/ingredients.json"))
-        .expect("data/ingredients.json should match the Ingredient schema")
+    let ingredients = serde_json::from_str(include_str!("../../../../../data/ingredients.json"))
+        .expect("data/ingredients.json should match the Ingredient schema");
+    IngredientLibrary::new(ingredients)
 });
 
 /// Returns the INCI name, or `UNKNOWN`, of each entry in `text`.

@@ -13,6 +13,10 @@ const INPUT_SIZE: usize = 128;
 const ANCHOR_GRIDS: [(usize, usize); 2] = [(16, 2), (8, 6)];
 /// A box center, a box size and six keypoints, of which the first two are the eyes.
 const VALUES_PER_ANCHOR: usize = 16;
+const CENTER_OFFSET: usize = 0;
+const SIZE_OFFSET: usize = 2;
+const RIGHT_EYE_OFFSET: usize = 4;
+const LEFT_EYE_OFFSET: usize = 6;
 /// Boxes that overlap by more than this intersection over union show the same face.
 const MERGE_IOU: f32 = 0.3;
 /// Rotations in radians. The detector misplaces the eyes of a face that is not roughly upright,
@@ -64,9 +68,9 @@ fn find_candidates(network: &Network, image: &RgbImage, angle: f32) -> TractResu
             };
             Candidate {
                 face: FaceBox {
-                    center: read_point(0),
-                    side: values[2] * crop.scale(),
-                    eye_axis: read_point(6) - read_point(4),
+                    center: read_point(CENTER_OFFSET),
+                    side: values[SIZE_OFFSET] * crop.scale(),
+                    eye_axis: read_point(LEFT_EYE_OFFSET) - read_point(RIGHT_EYE_OFFSET),
                 },
                 probability: 1.0 / (1.0 + (-logit).exp()),
             }

@@ -4,4 +4,5 @@ pub mod decoding;
 pub mod geometry;
 pub mod hessian;
 pub mod plane;
+pub mod ramp;
 pub mod resampling;

@@ -84,7 +84,7 @@ pub fn build_report(
         .collect();
     SkinAnalysis {
         scores: calculate_scores(&visible_regions, mask, features),
-        notes: notes::write_notes(&detections, &hidden_names),
+        notes: notes::build_notes(&detections, &hidden_names),
         model: MODEL_VERSION,
         quality_warnings,
         image_width: photo.width,

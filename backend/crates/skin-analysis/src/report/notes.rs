@@ -3,8 +3,11 @@
 use super::SkinDetection;
 use crate::skin::{DetectionKind, RegionName};
 
+const MAX_COUNT_FOR_FEW: usize = 5;
+const MAX_COUNT_FOR_SEVERAL: usize = 20;
+
 /// Returns one note for each kind of detection, and one for any `hidden_regions`.
-pub fn write_notes(detections: &[SkinDetection], hidden_regions: &[RegionName]) -> Vec<String> {
+pub fn build_notes(detections: &[SkinDetection], hidden_regions: &[RegionName]) -> Vec<String> {
     let mut notes: Vec<String> = [
         (DetectionKind::RedMark, "small red mark"),
         (DetectionKind::Pore, "pore"),
@@ -30,8 +33,8 @@ fn describe_detections(noun: &str, locations: &[&str]) -> String {
     let amount = match locations {
         [] => return format!("No {noun}s stand out."),
         [location] => return format!("One {noun} stands out {location}."),
-        _ if locations.len() <= 5 => "A few",
-        _ if locations.len() <= 20 => "Several",
+        _ if locations.len() <= MAX_COUNT_FOR_FEW => "A few",
+        _ if locations.len() <= MAX_COUNT_FOR_SEVERAL => "Several",
         _ => "Many",
     };
     let majority = locations.iter().find_map(|location| {

@@ -1,4 +1,5 @@
-//! Converts feature maps to scores.
+//! Converts feature maps to scores. The weights and scales are empirical: they were chosen on the
+//! photos that `docs/skin-analysis.md` lists.
 
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -17,7 +18,9 @@ pub const RETEST_VARIATION: SkinScores = SkinScores {
 };
 
 const MAX_SCORE: f32 = 100.0;
+/// Relative to red marks.
 const PORE_WEIGHT: f32 = 0.25;
+/// Relative to dark spots.
 const UNEVEN_PIGMENT_WEIGHT: f32 = 0.006;
 const CONGESTION_SCALE: Scale = Scale {
     knee: 1.7e-5,

@@ -9,7 +9,8 @@ use super::alignment::AlignedFace;
 use super::mask::SkinMask;
 use crate::imaging::geometry::Point;
 use crate::imaging::hessian::{Curvature, calculate_curvature};
-use crate::imaging::plane::{Plane, Ramp};
+use crate::imaging::plane::Plane;
+use crate::imaging::ramp::Ramp;
 
 /// Filter scale of pores and lines.
 const FINE_SIGMA: f32 = 1.27;

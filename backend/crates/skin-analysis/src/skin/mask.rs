@@ -4,7 +4,8 @@
 use super::alignment::AlignedFace;
 use super::regions::{Region, RegionName};
 use crate::imaging::hessian::calculate_curvature;
-use crate::imaging::plane::{Plane, Ramp};
+use crate::imaging::plane::Plane;
+use crate::imaging::ramp::Ramp;
 
 const FACE_OUTLINE: [usize; 36] = [
     10, 338, 297, 332, 284, 251, 389, 356, 454, 323, 361, 288, 397, 365, 379, 378, 400, 377, 152,
@@ -96,9 +97,9 @@ fn detect_occlusion(face: &AlignedFace) -> Plane {
     let curvature = calculate_curvature(&face.darkness, RIDGE_SIGMA);
     let texture = measure_texture(&face.darkness);
 
-    let cheek_darkness = darkness.calculate_quantile(&cheek_indices, 0.5);
-    let cheek_redness = redness.calculate_quantile(&cheek_indices, 0.5);
-    let cheek_texture = texture.calculate_quantile(&cheek_indices, 0.5) + TEXTURE_FLOOR;
+    let cheek_darkness = darkness.calculate_median(&cheek_indices);
+    let cheek_redness = redness.calculate_median(&cheek_indices);
+    let cheek_texture = texture.calculate_median(&cheek_indices) + TEXTURE_FLOOR;
     let texture_ratio = texture
         .map(|value| (value / cheek_texture).min(MAX_TEXTURE_RATIO))
         .blur(TEXTURE_SIGMA);

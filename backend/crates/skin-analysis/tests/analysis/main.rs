@@ -1,7 +1,4 @@
-#![allow(
-    clippy::unwrap_used,
-    reason = "a panic in a helper fails the calling test"
-)]
+#![allow(clippy::unwrap_used, reason = "a panic fails the calling test")]
 
 mod decoding;
 mod drawing;
