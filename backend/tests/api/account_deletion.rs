@@ -30,7 +30,7 @@ async fn deletion_erases_the_rows_and_files_of_that_account_only() {
 }
 
 #[tokio::test]
-async fn another_phone_learns_of_the_deletion_however_late_it_asks() {
+async fn an_expired_session_still_reports_the_deletion() {
     let (server, phone) = spawn_with_account().await;
     let tablet = server.sign_in(&phone.email).await;
 

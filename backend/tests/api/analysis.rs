@@ -1,13 +1,11 @@
 //! `POST /analysis`. The `skin-analysis` crate tests the measurements themselves.
 
-use std::io;
-
 use futures_util::future::select_all;
 use lamella_server::analysis::QUEUE_CAPACITY;
 use lamella_server::photos::MAX_PHOTO_BYTES;
 use reqwest::RequestBuilder;
 use serde_json::{Value, json};
-use tokio::io::{AsyncReadExt, AsyncWriteExt};
+use tokio::io::AsyncReadExt;
 use tokio::net::TcpStream;
 
 use crate::support::*;
@@ -26,8 +24,7 @@ async fn assert_photo_is_refused(
     expected_status: u16,
     expected_code: &str,
 ) -> String {
-    let server = spawn_test_server().await;
-    let account = server.create_premium_account().await;
+    let (_server, account) = spawn_with_premium_account().await;
     assert_error(
         post_analysis(&account, photo),
         expected_status,
@@ -47,23 +44,11 @@ fn list_keys(object: &Value) -> String {
     keys.join(" ")
 }
 
-/// Sends the head of a request with `content_length` and none of its body.
-async fn start_stalled_upload(client: &ApiClient, content_length: usize) -> io::Result<TcpStream> {
-    let request_head = format!(
-        "POST /analysis HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer {}\r\n\
-         Content-Type: multipart/form-data; boundary=x\r\nContent-Length: {content_length}\r\n\r\n",
-        client.token.as_ref().unwrap(),
-    );
-    let mut stream = TcpStream::connect(client.address).await?;
-    stream.write_all(request_head.as_bytes()).await?;
-    Ok(stream)
-}
-
 /// Starts one upload more than the queue holds. Returns the connections and the first response.
-async fn overfill_queue(client: &ApiClient) -> (Vec<TcpStream>, String) {
+async fn exceed_queue_capacity(client: &ApiClient) -> (Vec<TcpStream>, String) {
     let mut streams = Vec::new();
     for _ in 0..=QUEUE_CAPACITY {
-        streams.push(start_stalled_upload(client, ONE_FACE.len()).await.unwrap());
+        streams.push(send_upload_head(client, "POST /analysis", ONE_FACE.len()).await);
     }
     let reads = streams.iter_mut().map(|stream| {
         Box::pin(async {
@@ -81,8 +66,7 @@ async fn overfill_queue(client: &ApiClient) -> (Vec<TcpStream>, String) {
 
 #[tokio::test]
 async fn one_face_returns_scores_and_their_locations() {
-    let server = spawn_test_server().await;
-    let account = server.create_premium_account().await;
+    let (_server, account) = spawn_with_premium_account().await;
 
     let analysis = read_json(post_analysis(&account, ONE_FACE)).await;
 
@@ -110,8 +94,7 @@ async fn one_face_returns_scores_and_their_locations() {
 
 #[tokio::test]
 async fn an_analyzed_photo_is_not_stored() {
-    let server = spawn_test_server().await;
-    let account = server.create_premium_account().await;
+    let (server, account) = spawn_with_premium_account().await;
 
     assert_status(post_analysis(&account, ONE_FACE), 200).await;
 
@@ -147,7 +130,7 @@ async fn a_photo_with_two_faces_is_refused() {
 }
 
 #[tokio::test]
-async fn a_truncated_photo_is_refused_with_what_to_change() {
+async fn a_truncated_photo_is_refused_as_damaged() {
     let message =
         assert_photo_is_refused(&ONE_FACE[..ONE_FACE.len() / 2], 422, "unusable_photo").await;
 
@@ -158,7 +141,7 @@ async fn a_truncated_photo_is_refused_with_what_to_change() {
 }
 
 #[tokio::test]
-async fn a_file_that_is_no_image_is_refused_with_what_to_change() {
+async fn a_pdf_is_refused_as_an_unsupported_format() {
     let message = assert_photo_is_refused(b"%PDF-1.7", 422, "unusable_photo").await;
 
     assert_eq!(
@@ -179,8 +162,9 @@ async fn a_file_above_the_size_limit_is_refused() {
 
 #[tokio::test]
 async fn requests_beyond_the_worker_count_wait_in_the_queue() {
-    let server = spawn_test_server().await;
-    let account = server.create_premium_account().await;
+    let (_server, account) = spawn_with_premium_account().await;
+    // The first analysis compiles the models, which can outlast the timeout of a queued request.
+    assert_status(post_analysis(&account, ONE_FACE), 200).await;
 
     let statuses = send_concurrently((0..6).map(|_| post_analysis(&account, ONE_FACE))).await;
 
@@ -192,7 +176,7 @@ async fn a_full_queue_answers_503_while_other_endpoints_work() {
     let server = TestServer::builder().with_own_engines().spawn().await;
     let account = server.create_premium_account().await;
 
-    let (_streams, response) = overfill_queue(&account).await;
+    let (_streams, response) = exceed_queue_capacity(&account).await;
 
     assert!(response.starts_with("HTTP/1.1 503"), "response={response}");
     assert!(response.contains("retry-after: 5"), "response={response}");
@@ -204,7 +188,7 @@ async fn disconnected_clients_release_the_queue() {
     let server = TestServer::builder().with_own_engines().spawn().await;
     let account = server.create_premium_account().await;
 
-    drop(overfill_queue(&account).await);
+    drop(exceed_queue_capacity(&account).await);
 
     wait_until(async || {
         post_analysis(&account, b"text")

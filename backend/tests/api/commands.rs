@@ -6,14 +6,14 @@ use serde_json::json;
 
 use crate::support::*;
 
-fn run_successfully(mut command: Command) -> String {
+fn run_command(mut command: Command) -> String {
     let output = command.output().unwrap();
     assert!(output.status.success(), "output={output:?}");
     String::from_utf8(output.stdout).unwrap()
 }
 
 #[tokio::test]
-async fn serve_names_an_invalid_setting_and_no_password() {
+async fn serve_reports_an_invalid_setting_by_name_only() {
     let server = spawn_test_server().await;
     let smtp_listener = SmtpListener::spawn().await;
     for (name, value) in [
@@ -94,7 +94,7 @@ async fn serve_logs_no_address_code_token_or_user_content() {
 async fn grant_premium_works_before_the_first_sign_in_and_includes_the_last_day() {
     let server = spawn_test_server().await;
 
-    run_successfully(build_command(
+    run_command(build_command(
         &server,
         &[
             "grant-premium",
@@ -116,7 +116,7 @@ async fn grant_premium_works_before_the_first_sign_in_and_includes_the_last_day(
 #[tokio::test]
 async fn seed_never_overwrites_or_restores_an_editors_changes() {
     let server = spawn_test_server().await;
-    run_successfully(build_command(&server, &["seed"]));
+    run_command(build_command(&server, &["seed"]));
     let edits = "
         UPDATE state_requirements SET hours_required = 9 WHERE state = 'TX';
         UPDATE courses SET title = 'Edited';
@@ -130,7 +130,7 @@ async fn seed_never_overwrites_or_restores_an_editors_changes() {
     server.database.execute(edits).await;
     let edited_content = read_json(server.get("/content")).await;
 
-    let output = run_successfully(build_command(&server, &["seed"]));
+    let output = run_command(build_command(&server, &["seed"]));
 
     assert_eq!(output, "Inserted 0 starter items\n");
     assert!(read_json(server.get("/content")).await == edited_content);

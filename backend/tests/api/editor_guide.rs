@@ -10,7 +10,7 @@ const COURSE_ID: &str = "sunscreen-basics";
 
 /// Runs the guide's SQL, from its start to the end of the section `heading`, on a seeded database.
 /// Returns the content that is then served.
-async fn follow_guide_through(heading: &str) -> Value {
+async fn run_guide_sql_through_section(heading: &str) -> Value {
     let server = spawn_test_server().await;
     seed_starter_content(&server.database.pool).await.unwrap();
     for section in GUIDE.split("\n## ") {
@@ -36,14 +36,14 @@ fn find_item<'a>(list: &'a Value, field_name: &str, value: &str) -> Option<&'a V
 
 #[tokio::test]
 async fn a_written_course_is_a_draft() {
-    let content = follow_guide_through("Write a course").await;
+    let content = run_guide_sql_through_section("Write a course").await;
 
     assert_eq!(find_item(&content["courses"], "id", COURSE_ID), None);
 }
 
 #[tokio::test]
 async fn a_published_course_is_served() {
-    let content = follow_guide_through("Publish a course").await;
+    let content = run_guide_sql_through_section("Publish a course").await;
 
     let course = find_item(&content["courses"], "id", COURSE_ID).unwrap();
     assert_eq!(course["lessonIds"], json!(["sunscreen-basics-spf"]));
@@ -51,7 +51,7 @@ async fn a_published_course_is_served() {
 
 #[tokio::test]
 async fn a_recorded_accreditation_is_served() {
-    let content = follow_guide_through("Record an accreditation").await;
+    let content = run_guide_sql_through_section("Record an accreditation").await;
 
     let course = find_item(&content["courses"], "id", COURSE_ID).unwrap();
     assert_eq!(course["accreditationNo"], "EXAMPLE-0001");
@@ -60,7 +60,7 @@ async fn a_recorded_accreditation_is_served() {
 
 #[tokio::test]
 async fn a_changed_state_rule_is_served() {
-    let content = follow_guide_through("Change a state rule").await;
+    let content = run_guide_sql_through_section("Change a state rule").await;
 
     let rule = find_item(&content["stateRequirements"], "state", "TX").unwrap();
     assert_eq!(rule["hoursRequired"], 6.0);
@@ -69,7 +69,7 @@ async fn a_changed_state_rule_is_served() {
 
 #[tokio::test]
 async fn a_withdrawn_course_is_not_served() {
-    let content = follow_guide_through("Withdraw a course").await;
+    let content = run_guide_sql_through_section("Withdraw a course").await;
 
     assert_eq!(find_item(&content["lessons"], "courseId", COURSE_ID), None);
 }

@@ -81,8 +81,7 @@ async fn one_receipt_serves_one_account_at_a_time() {
 
 #[tokio::test]
 async fn an_expired_receipt_does_not_cancel_a_grant() {
-    let server = spawn_test_server().await;
-    let account = server.create_premium_account().await;
+    let (_server, account) = spawn_with_premium_account().await;
 
     read_json(submit_receipt(&account, EXPIRED_RECEIPT)).await;
 

@@ -1,6 +1,6 @@
 //! Tests of the real application, over HTTP, each on its own PostgreSQL database.
 
-#![allow(clippy::unwrap_used, reason = "a panic is how a test helper fails")]
+#![allow(clippy::unwrap_used, reason = "a panic fails the calling test")]
 
 mod account_deletion;
 mod analysis;

@@ -122,6 +122,7 @@ async fn a_photo_above_50_megapixels_is_rejected() {
         .position(|bytes| bytes == START_OF_FRAME)
         .unwrap();
     let height_and_width = [8000_u16.to_be_bytes(); 2].concat();
+    // The marker, the segment length and the sample precision take the first 5 bytes.
     photo[frame_index + 5..frame_index + 9].copy_from_slice(&height_and_width);
 
     assert_error(account.put_photo(KEY, &photo), 413, "photo_too_large").await;
@@ -143,11 +144,10 @@ async fn the_account_quota_rejects_a_new_photo_but_not_a_retry() {
 }
 
 #[tokio::test]
-async fn deletion_removes_the_file_and_is_safe_to_repeat() {
+async fn deletion_removes_the_photo() {
     let (server, account) = spawn_with_account().await;
     let key = account.upload_photo(&build_jpeg()).await;
 
-    assert_status(account.delete_photo(key), 204).await;
     assert_status(account.delete_photo(key), 204).await;
 
     assert_status(account.get_photo(key), 404).await;
@@ -155,7 +155,16 @@ async fn deletion_removes_the_file_and_is_safe_to_repeat() {
 }
 
 #[tokio::test]
-async fn a_deletion_that_overtakes_its_upload_leaves_no_file() {
+async fn deletion_is_idempotent() {
+    let (_server, account) = spawn_with_account().await;
+    let key = account.upload_photo(&build_jpeg()).await;
+    assert_status(account.delete_photo(key), 204).await;
+
+    assert_status(account.delete_photo(key), 204).await;
+}
+
+#[tokio::test]
+async fn a_deletion_that_arrives_before_its_upload_leaves_no_file() {
     let (server, account) = spawn_with_account().await;
 
     assert_status(account.delete_photo(KEY), 204).await;

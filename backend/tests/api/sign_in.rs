@@ -10,7 +10,7 @@ async fn advance_time(server: &TestServer, interval: &str) {
     server.database.execute(&sql).await;
 }
 
-fn choose_wrong_code(code: &str) -> &str {
+fn get_incorrect_code(code: &str) -> &str {
     if code == "000000" { "000001" } else { "000000" }
 }
 
@@ -20,7 +20,7 @@ async fn fail_attempts(server: &TestServer, attempt_count: usize) -> String {
     let code = server.receive_code(EMAIL).await;
     for _ in 0..attempt_count {
         assert_error(
-            server.verify_code(EMAIL, choose_wrong_code(&code)),
+            server.verify_code(EMAIL, get_incorrect_code(&code)),
             422,
             "invalid_code",
         )
@@ -131,7 +131,7 @@ async fn concurrent_attempts_cannot_exceed_five() {
     let server = spawn_test_server().await;
     let code = server.receive_code(EMAIL).await;
 
-    send_concurrently((0..12).map(|_| server.verify_code(EMAIL, choose_wrong_code(&code)))).await;
+    send_concurrently((0..12).map(|_| server.verify_code(EMAIL, get_incorrect_code(&code)))).await;
 
     let attempt_count = server
         .database
@@ -192,7 +192,7 @@ async fn send_limits_hold_across_instances() {
 }
 
 #[tokio::test]
-async fn a_stored_code_is_useless_without_the_auth_secret() {
+async fn a_stored_code_is_invalid_under_another_auth_secret() {
     let server = spawn_test_server().await;
     let builder = TestServer::builder().with_storage_of(&server);
     let other_secret_instance = builder

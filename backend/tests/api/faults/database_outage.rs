@@ -74,7 +74,7 @@ async fn forward_while_reachable(
 }
 
 #[tokio::test]
-async fn an_outage_answers_503_and_signs_nobody_out() {
+async fn an_outage_answers_503_rather_than_401() {
     let proxied = ProxiedServer::spawn().await;
 
     proxied.start_outage().await;

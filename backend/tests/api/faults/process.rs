@@ -4,7 +4,7 @@ use uuid::Uuid;
 use crate::support::*;
 
 /// Sends SIGKILL to a second instance while it receives an upload from `account`.
-async fn kill_in_mid_upload(server: &TestServer, account: &TestAccount) -> PartialUpload {
+async fn kill_server_during_upload(server: &TestServer, account: &TestAccount) -> PartialUpload {
     let process = ServerProcess::spawn(server).await;
     let upload = PartialUpload::start(server, &account.with_address(process.address())).await;
     drop(process);
@@ -15,7 +15,7 @@ async fn kill_in_mid_upload(server: &TestServer, account: &TestAccount) -> Parti
 async fn an_upload_to_a_killed_server_is_invisible_and_can_be_retried() {
     let (server, account) = spawn_with_account().await;
 
-    let upload = kill_in_mid_upload(&server, &account).await;
+    let upload = kill_server_during_upload(&server, &account).await;
 
     assert_status(account.get_photo(upload.key), 404).await;
     assert_status(account.put_photo(upload.key, &upload.photo), 204).await;
@@ -27,7 +27,7 @@ async fn cleanup_removes_only_the_partial_file_of_a_killed_server() {
     let (server, account) = spawn_with_account().await;
     account.upload_photo(&build_jpeg()).await;
     let complete_files = server.list_photo_files();
-    kill_in_mid_upload(&server, &account).await;
+    kill_server_during_upload(&server, &account).await;
     server
         .database
         .execute("UPDATE file_deletions SET due_at = due_at - interval '15 minutes'")

@@ -18,6 +18,7 @@ const PUBLIC_PATHS: [&str; 6] = [
 ];
 const SEED: u64 = 1;
 const REQUESTS_PER_OPERATION_WITH_INPUT: usize = 100;
+const REQUESTS_PER_OPERATION_WITHOUT_INPUT: usize = 3;
 
 #[test]
 fn committed_document_is_current() {
@@ -89,7 +90,7 @@ async fn malformed_requests_get_no_server_error() {
         let request_count = if operation.has_input() {
             REQUESTS_PER_OPERATION_WITH_INPUT
         } else {
-            3
+            REQUESTS_PER_OPERATION_WITHOUT_INPUT
         };
         for index in 0..request_count {
             let context = format!("{} {} index={index}", operation.method, operation.path);

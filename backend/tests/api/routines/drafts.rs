@@ -102,12 +102,18 @@ fn an_elevated_analysis_score_adds_a_concern() {
 }
 
 #[test]
-fn botanical_options_are_ranked_and_state_their_evidence() {
+fn the_best_botanical_option_comes_first() {
     let draft = generate_draft(json!({"concerns": ["redness"]}));
-    let best_option = &draft.botanical_options[0];
-    assert_eq!(best_option.product, "Centella serum");
+
+    assert_eq!(draft.botanical_options[0].product, "Centella serum");
+}
+
+#[test]
+fn a_botanical_option_states_its_evidence() {
+    let draft = generate_draft(json!({"concerns": ["redness"]}));
+
     assert_eq!(
-        best_option.reason,
+        draft.botanical_options[0].reason,
         "For redness. Limited evidence, from small trials."
     );
 }

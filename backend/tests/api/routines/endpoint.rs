@@ -5,16 +5,19 @@ use crate::support::*;
 
 const PATH: &str = "/routines/generate";
 
-async fn assert_rejected(body: Value, status: u16, code: &str) {
-    let server = spawn_test_server().await;
-    let account = server.create_premium_account().await;
-    assert_error(account.post(PATH).json(&body), status, code).await;
+async fn assert_rejected(body: Value, expected_status: u16, expected_code: &str) {
+    let (_server, account) = spawn_with_premium_account().await;
+    assert_error(
+        account.post(PATH).json(&body),
+        expected_status,
+        expected_code,
+    )
+    .await;
 }
 
 #[tokio::test]
 async fn returns_a_draft_to_a_premium_account() {
-    let server = spawn_test_server().await;
-    let account = server.create_premium_account().await;
+    let (_server, account) = spawn_with_premium_account().await;
     let body = build_request(json!({"concerns": ["fine_lines"]}));
 
     let draft = read_json(account.post(PATH).json(&body)).await;
@@ -40,8 +43,7 @@ async fn requires_a_session() {
 
 #[tokio::test]
 async fn requires_premium() {
-    let server = spawn_test_server().await;
-    let account = server.create_account().await;
+    let (_server, account) = spawn_with_account().await;
     let request = account.post(PATH).json(&build_request(json!({})));
     assert_error(request, 403, "premium_required").await;
 }

@@ -121,12 +121,12 @@ fn assert_no_conflicts(draft: &RoutineDraft, request: &Value) {
     for (steps, others) in conflicts {
         let has_overlap = steps
             .iter()
-            .any(|step| others.iter().any(|other| overlaps(step, other)));
+            .any(|step| others.iter().any(|other| has_schedule_overlap(step, other)));
         assert!(!has_overlap, "conflict: request={request}");
     }
 }
 
-fn overlaps(step: &DraftStep, other: &DraftStep) -> bool {
+fn has_schedule_overlap(step: &DraftStep, other: &DraftStep) -> bool {
     step.time == other.time
         && step.order != other.order
         && step.weekdays.iter().any(|day| other.weekdays.contains(day))

@@ -16,9 +16,11 @@ use uuid::Uuid;
 
 use super::fake_receipt_verifier::FakeReceiptVerifier;
 use super::mailer::RecordingMailer;
-use super::{ApiClient, TestDatabase, assert_status, list_files_recursively, read_json};
+use super::{
+    ApiClient, TEST_TIMEOUT, TestDatabase, assert_status, list_files_recursively, read_json,
+};
 
-pub const FACE_MODEL_PATH: &str = concat!(
+const FACE_MODEL_PATH: &str = concat!(
     env!("CARGO_MANIFEST_DIR"),
     "/../node_modules/@mediapipe/face_mesh/face_mesh_solution_packed_assets.data"
 );
@@ -61,6 +63,13 @@ pub async fn spawn_with_account() -> (TestServer, TestAccount) {
     (server, account)
 }
 
+/// Returns a new server and a premium account on it.
+pub async fn spawn_with_premium_account() -> (TestServer, TestAccount) {
+    let server = spawn_test_server().await;
+    let account = server.create_premium_account().await;
+    (server, account)
+}
+
 impl TestServerBuilder {
     /// Setting `SMTP_URL` selects the production mailer.
     pub fn with_variable(mut self, name: &str, value: &str) -> Self {
@@ -88,6 +97,7 @@ impl TestServerBuilder {
                 Arc::new(TempDir::new().unwrap()),
             ),
         };
+        let timeout_seconds = TEST_TIMEOUT.as_secs().to_string();
         let default_variables = [
             ("AUTH_SECRET", "test-secret-0123456789-0123456789"),
             ("BIND_ADDRESS", "127.0.0.1:0"),
@@ -96,6 +106,7 @@ impl TestServerBuilder {
             ("MAIL_FROM", "Lamella <sign-in@example.com>"),
             ("PHOTO_DIRECTORY", photo_directory.path().to_str().unwrap()),
             ("RATE_LIMIT_PER_MINUTE", "1000000"),
+            ("SMTP_TIMEOUT_SECONDS", timeout_seconds.as_str()),
             ("WORKER_COUNT", "1"),
         ];
         let mut variables =

@@ -78,7 +78,7 @@ async fn a_recreation_and_its_deletion_end_deleted_in_either_order() {
 }
 
 #[tokio::test]
-async fn a_deletion_that_overtakes_the_creation_wins() {
+async fn a_record_stays_deleted_when_its_creation_arrives_later() {
     let (_server, account) = spawn_with_account().await;
 
     account.push_change(build_deletion("maya", 0)).await;
