@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.join(__dirname, '..');
+const ROOT_DIRECTORY = path.join(__dirname, '..');
 export const BACKEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'backend');
 export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 export const MOBILE_DEV_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dev');
