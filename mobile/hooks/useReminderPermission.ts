@@ -6,10 +6,12 @@ interface ReminderPermission {
   /** Undefined until the system has answered. Checked again when the app resumes. */
   isGranted: boolean | undefined;
   requestPermission(): Promise<boolean>;
+  /** For an explicit tap: after a denial the system no longer prompts, so this opens Settings. */
+  requestOrOpenSettings(): Promise<void>;
 }
 
 export function useReminderPermission(): ReminderPermission {
-  const { reminders } = useServices();
+  const { reminders, systemLinks } = useServices();
   const { data, refetch } = useQuery({
     queryKey: ['reminderPermission'],
     queryFn: () => reminders.hasPermission(),
@@ -23,5 +25,9 @@ export function useReminderPermission(): ReminderPermission {
     return isGranted;
   }
 
-  return { isGranted: data, requestPermission };
+  async function requestOrOpenSettings(): Promise<void> {
+    if (!(await requestPermission())) await systemLinks.openSettings();
+  }
+
+  return { isGranted: data, requestPermission, requestOrOpenSettings };
 }

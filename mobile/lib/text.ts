@@ -1,3 +1,6 @@
+// Skips single spaces, because replacing each one would dominate the indexing of long texts.
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
+
 /** Formats "1 hour" or "2.5 hours". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -16,6 +19,6 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
     .toLowerCase()
-    .replace(/\s+/g, ' ')
+    .replace(IRREGULAR_SPACE_PATTERN, ' ')
     .trim();
 }

@@ -35,7 +35,7 @@ impl From<ParseError> for ApiError {
             ),
             ParseError::NoIngredientList => (
                 "no_ingredient_list",
-                "We couldn’t find an ingredient list here. Look for “Ingredients” on the pack.",
+                "We couldn’t find an ingredient list here. Look for “Ingredients” on the label.",
             ),
             ParseError::TextTooLong { .. } => (
                 "text_too_long",

@@ -26,7 +26,7 @@ export function KeyboardAwareScrollView({
   const offsetRef = useRef(0);
   useImperativeHandle(ref, () => scrollViewRef.current as ScrollView, []);
 
-  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function scrollToFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (!contentRef.current) return;
     // The callback does not run for an input outside `contentRef`.
     TextInput.State.currentlyFocusedInput()?.measureLayout(
@@ -45,7 +45,7 @@ export function KeyboardAwareScrollView({
       {...scrollViewProps}
       ref={scrollViewRef}
       innerViewRef={contentRef as RefObject<View>}
-      onLayout={Platform.OS === 'ios' ? revealFocusedInput : undefined}
+      onLayout={Platform.OS === 'ios' ? scrollToFocusedInput : undefined}
       onScroll={(event) => {
         offsetRef.current = event.nativeEvent.contentOffset.y;
         onScroll?.(event);

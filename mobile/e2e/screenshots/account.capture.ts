@@ -9,7 +9,7 @@ import type { Phone } from '../support/Phone';
 const clients = [buildClient(), buildClient({ id: 'client-jordan', displayName: 'Jordan T.' })];
 
 /** Signs in, then sends `DELETE path` with the phone's token from outside the app. */
-async function endSessionElsewhere(phone: Phone, path: string) {
+async function revokeSession(phone: Phone, path: string) {
   await phone.launchApp({ records: { clients } });
   const syncRequest = phone.page.waitForRequest(`${API_URL}/sync*`, { timeout: 0 });
   await signIn(phone);
@@ -81,13 +81,13 @@ test('restore', async ({ phone }) => {
 });
 
 test('session ended', async ({ phone }) => {
-  await endSessionElsewhere(phone, '/auth/session');
+  await revokeSession(phone, '/auth/session');
   await expect(phone.getText('Your session has ended')).toBeVisible();
   await captureScreen(phone, 'account/session-ended');
 });
 
 test('account deleted on another phone', async ({ phone }) => {
-  await endSessionElsewhere(phone, '/account');
+  await revokeSession(phone, '/account');
   await expect(phone.getText('This account was deleted')).toBeVisible();
   await captureScreen(phone, 'account/deleted');
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { planGuestDataJoin } from '@/features/sync';
+import { planGuestDataMerge } from '@/features/sync';
 import type { ApiSchemas } from '@/lib/api';
 import { planPut, readRecordOfEachOwner, switchOwner, type AppThunk } from '@/store';
 
@@ -60,7 +60,7 @@ export function signIn(typedEmail: string, code: string): AppThunk<Promise<void>
       switchOwner(
         accountId,
         (account, guestEntries) => [
-          ...planGuestDataJoin(collections, account, guestEntries),
+          ...planGuestDataMerge(collections, account, guestEntries),
           planPut(account, accountDetails, details),
         ],
         { movesGuestData: true },

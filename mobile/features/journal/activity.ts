@@ -20,7 +20,7 @@ export type ActivityIndex = ReadonlyMap<string, Activity>;
 
 const NO_ACTIVITY: Activity = { photoCount: 0, lastPhotoAt: '', lastNoteAt: '', lastNoteDate: '' };
 
-function pickLater(first: string, second: string): string {
+function getLaterTimestamp(first: string, second: string): string {
   return first > second ? first : second;
 }
 
@@ -36,12 +36,12 @@ export const indexActivity = weakMapMemoize(
     for (const photo of photos) {
       const activity = getActivity(photo.clientId);
       activity.photoCount += 1;
-      activity.lastPhotoAt = pickLater(activity.lastPhotoAt, photo.takenAt);
+      activity.lastPhotoAt = getLaterTimestamp(activity.lastPhotoAt, photo.takenAt);
     }
     for (const note of notes) {
       const activity = getActivity(note.clientId);
-      activity.lastNoteAt = pickLater(activity.lastNoteAt, note.createdAt);
-      activity.lastNoteDate = pickLater(activity.lastNoteDate, note.date);
+      activity.lastNoteAt = getLaterTimestamp(activity.lastNoteAt, note.createdAt);
+      activity.lastNoteDate = getLaterTimestamp(activity.lastNoteDate, note.date);
     }
     return index;
   },
@@ -51,7 +51,7 @@ export const indexActivity = weakMapMemoize(
 export function sortByRecentActivity(clients: readonly Client[], index: ActivityIndex): Client[] {
   return sortNewestFirst(clients, (client) => {
     const { lastPhotoAt, lastNoteAt } = index.get(client.id) ?? NO_ACTIVITY;
-    return pickLater(client.createdAt, pickLater(lastPhotoAt, lastNoteAt));
+    return getLaterTimestamp(client.createdAt, getLaterTimestamp(lastPhotoAt, lastNoteAt));
   });
 }
 
@@ -60,7 +60,7 @@ export function describeActivity(activity: Activity | undefined, today: Calendar
   if (!activity) return 'No entries yet';
   const { photoCount, lastPhotoAt, lastNoteDate } = activity;
   const lastPhotoDate = photoCount > 0 ? getPhotoDate({ takenAt: lastPhotoAt }) : '';
-  const lastDate = formatShortDate(pickLater(lastPhotoDate, lastNoteDate), today);
+  const lastDate = formatShortDate(getLaterTimestamp(lastPhotoDate, lastNoteDate), today);
   return photoCount > 0
     ? `${formatCount(photoCount, 'photo')} · last entry ${lastDate}`
     : `Last entry ${lastDate}`;

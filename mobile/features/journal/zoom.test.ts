@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { IDENTITY, MAX_SCALE, panBy, zoomBy } from './zoom';
+import { IDENTITY, MAX_SCALE, applyPan, applyZoom } from './zoom';
 
 const viewport = { width: 400, height: 600 };
 
-describe('zoomBy', () => {
+describe('applyZoom', () => {
   it('keeps the content under the focal point in position', () => {
-    expect(zoomBy(IDENTITY, 2, { x: 300, y: 150 }, viewport)).toEqual({
+    expect(applyZoom(IDENTITY, 2, { x: 300, y: 150 }, viewport)).toEqual({
       scale: 2,
       x: -100,
       y: 150,
@@ -17,7 +17,7 @@ describe('zoomBy', () => {
     [100, MAX_SCALE],
     [0.1, 1],
   ])('limits a factor of %d to a scale of %d', (factor, expectedScale) => {
-    expect(zoomBy(IDENTITY, factor, { x: 0, y: 0 }, viewport).scale).toBe(expectedScale);
+    expect(applyZoom(IDENTITY, factor, { x: 0, y: 0 }, viewport).scale).toBe(expectedScale);
   });
 });
 
@@ -32,7 +32,7 @@ describe('a sequence of pinches and drags', () => {
       fc.property(fc.array(gesture), (gestures) => {
         const { scale, x, y } = gestures.reduce(
           (transform, [factor, focalPoint, offset]) =>
-            panBy(zoomBy(transform, factor, focalPoint, viewport), offset, viewport),
+            applyPan(applyZoom(transform, factor, focalPoint, viewport), offset, viewport),
           IDENTITY,
         );
         expect(Math.abs(x) * 2).toBeLessThanOrEqual((scale - 1) * viewport.width);

@@ -19,7 +19,7 @@ export interface Transform extends Point {
 export const IDENTITY: Transform = { scale: 1, x: 0, y: 0 };
 
 /** Moves the content by `offset`, as far as it still covers the viewport. */
-export function panBy({ scale, x, y }: Transform, offset: Point, viewport: Size): Transform {
+export function applyPan({ scale, x, y }: Transform, offset: Point, viewport: Size): Transform {
   'worklet';
   const maxX = ((scale - 1) * viewport.width) / 2;
   const maxY = ((scale - 1) * viewport.height) / 2;
@@ -31,7 +31,7 @@ export function panBy({ scale, x, y }: Transform, offset: Point, viewport: Size)
 }
 
 /** Multiplies the scale by `factor` and keeps the content under `focalPoint` in position. */
-export function zoomBy(
+export function applyZoom(
   transform: Transform,
   factor: number,
   focalPoint: Point,
@@ -44,5 +44,5 @@ export function zoomBy(
     x: (transform.x + viewport.width / 2 - focalPoint.x) * growth,
     y: (transform.y + viewport.height / 2 - focalPoint.y) * growth,
   };
-  return panBy({ ...transform, scale }, offset, viewport);
+  return applyPan({ ...transform, scale }, offset, viewport);
 }

@@ -14,7 +14,7 @@ import { backupSettings, DEVICE_RECORD_ID } from './collections';
  * Returns the entries that add a guest's records to `account`, with its backup setting. Guest data
  * turns backup off until the user agrees. Without any, a first sign-in turns it on.
  */
-export function planGuestDataJoin(
+export function planGuestDataMerge(
   collections: CollectionRegistry,
   account: RecordsState,
   guestEntries: readonly RecordEntry[],

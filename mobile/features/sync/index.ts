@@ -3,7 +3,7 @@ export { selectIsBackupEnabled } from './collections';
 export { BackupRow } from './components/BackupRow';
 export { DataSummary } from './components/DataSummary';
 export { syncFeature } from './feature';
-export { planGuestDataJoin } from './guestData';
+export { planGuestDataMerge } from './guestData';
 export { useDownloadPhoto } from './hooks/useDownloadPhoto';
 export { useSaveBackupSetting } from './hooks/useSaveBackupSetting';
 export { countPendingWork, hasPendingWork, type PendingWork } from './pendingWork';

@@ -10,6 +10,6 @@ export {
   splitSensitivities,
   type ResolvedSensitivity,
 } from './resolveSensitivity';
-export { findSimilarIngredients, searchIngredients, type SearchResult } from './search';
+export { searchIngredients } from './search';
 export type { Ingredient, IngredientFunction, SensitivityGroup } from './types';
 export { getFunctions, getGroups, INGREDIENT_FUNCTIONS, SENSITIVITY_GROUPS } from './vocabulary';

@@ -49,7 +49,7 @@ function searchByPrefix(query: string): Ingredient[] {
 }
 
 /** Returns the ingredients whose names are spelled like `text`, closest first. */
-export function findSimilarIngredients(text: string): Ingredient[] {
+function findSimilarIngredients(text: string): Ingredient[] {
   const query = normalizeText(text).slice(0, MAX_FUZZY_QUERY_LENGTH);
   if (query.length < MIN_FUZZY_QUERY_LENGTH) return [];
 

@@ -26,7 +26,7 @@ export function SignOutRow(): ReactElement {
   const [message, setMessage] = useState('');
   const action = useAsyncAction(() => dispatch(signOut()), 'We couldn’t sign you out. Try again.');
 
-  function askToSignOut(): void {
+  function confirmSignOut(): void {
     setMessage(describeSignOut(dispatch(countPendingWork())));
     setIsConfirming(true);
   }
@@ -38,7 +38,7 @@ export function SignOutRow(): ReactElement {
         tone="neutral"
         title="Sign out"
         hasChevron={false}
-        onPress={askToSignOut}
+        onPress={confirmSignOut}
       />
       <ConfirmationSheet
         title="Sign out?"

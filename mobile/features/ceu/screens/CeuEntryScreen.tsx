@@ -72,7 +72,7 @@ export function CeuEntryScreen({ route }: CeuEntryScreenProps): ReactElement {
     return isSaved;
   });
 
-  function leaveAfterDeletion(): void {
+  function navigateAfterDeletion(): void {
     guardRef.current?.allowLeaving();
     navigation.goBack();
   }
@@ -82,7 +82,7 @@ export function CeuEntryScreen({ route }: CeuEntryScreenProps): ReactElement {
       header={
         <ScreenHeader
           title={entry ? 'Edit hours' : 'Log hours'}
-          trailing={entry && <DeleteEntryButton entry={entry} onDeleted={leaveAfterDeletion} />}
+          trailing={entry && <DeleteEntryButton entry={entry} onDeleted={navigateAfterDeletion} />}
         />
       }
       footer={<Button label="Save hours" isLoading={isSaving} onPress={handleSubmit(save)} />}

@@ -19,7 +19,6 @@ import { useCommit } from '@/hooks/useCommit';
 import { useReminderPermission } from '@/hooks/useReminderPermission';
 import { useSaveAndLeave } from '@/hooks/useSaveAndLeave';
 import { pickChangedFields } from '@/lib/changedFields';
-import { useServices } from '@/services';
 import { patchRecord, putRecord } from '@/store';
 
 import { useCeuSettings } from '../hooks/useCeuInputs';
@@ -32,11 +31,10 @@ type LicenseValues = Pick<Profile, 'name' | 'licenseNumber' | 'licenseExpiry'> &
 };
 
 export function LicenseScreen(): ReactElement {
-  const { systemLinks } = useServices();
   const { name, licenseNumber, licenseExpiry } = useProfile();
   const settings = useCeuSettings();
   const commit = useCommit();
-  const { isGranted, requestPermission } = useReminderPermission();
+  const { isGranted, requestPermission, requestOrOpenSettings } = useReminderPermission();
   const [initialFields] = useState({ name, licenseNumber, licenseExpiry });
   const { control, handleSubmit, formState, setFocus, setValue } = useForm<LicenseValues>({
     defaultValues: { ...initialFields, hasRenewalReminders: settings.hasRenewalReminders },
@@ -59,10 +57,6 @@ export function LicenseScreen(): ReactElement {
       return isSaved;
     },
   );
-
-  async function allowNotifications(): Promise<void> {
-    if (!(await requestPermission())) await systemLinks.openSettings();
-  }
 
   return (
     <Screen
@@ -119,7 +113,7 @@ export function LicenseScreen(): ReactElement {
           tone="warning"
           icon="notifications-off-outline"
           message="Notifications are off for Lamella, so reminders can’t reach you."
-          action={{ label: 'Allow notifications', onPress: allowNotifications }}
+          action={{ label: 'Allow notifications', onPress: requestOrOpenSettings }}
         />
       )}
       <DiscardGuard ref={guardRef} isDirty={formState.isDirty} />

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { type Photo, StoredPhoto } from '@/features/photos';
 import { formatTimestamp } from '@/lib/dates';
 
-import { DOUBLE_TAP_SCALE, IDENTITY, panBy, type Size, zoomBy } from '../zoom';
+import { DOUBLE_TAP_SCALE, IDENTITY, applyPan, type Size, applyZoom } from '../zoom';
 
 const MIN_SWIPE_DISTANCE = 60;
 
@@ -25,14 +25,14 @@ export function ZoomablePhoto({ photo, onSwipe }: ZoomablePhotoProps): ReactElem
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     isSwiping.set(false);
-    transform.set(zoomBy(transform.get(), scaleChange, { x: focalX, y: focalY }, viewport));
+    transform.set(applyZoom(transform.get(), scaleChange, { x: focalX, y: focalY }, viewport));
   });
 
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onBegin(() => isSwiping.set(transform.get().scale === 1))
     .onChange(({ changeX, changeY }) => {
-      transform.set(panBy(transform.get(), { x: changeX, y: changeY }, viewport));
+      transform.set(applyPan(transform.get(), { x: changeX, y: changeY }, viewport));
     })
     .onEnd(({ translationX }) => {
       if (isSwiping.get() && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
@@ -44,7 +44,9 @@ export function ZoomablePhoto({ photo, onSwipe }: ZoomablePhotoProps): ReactElem
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
       const isZoomed = transform.get().scale > 1;
-      const target = isZoomed ? IDENTITY : zoomBy(IDENTITY, DOUBLE_TAP_SCALE, { x, y }, viewport);
+      const target = isZoomed
+        ? IDENTITY
+        : applyZoom(IDENTITY, DOUBLE_TAP_SCALE, { x, y }, viewport);
       transform.set(withTiming({ ...target }));
     });
 

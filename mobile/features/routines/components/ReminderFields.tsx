@@ -13,7 +13,6 @@ import {
 } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useReminderPermission } from '@/hooks/useReminderPermission';
-import { useServices } from '@/services';
 
 import { timeOptions } from '../rules/steps';
 import type { Routine, TimeOfDay } from '../schema';
@@ -32,17 +31,12 @@ interface ReminderFieldsProps {
 }
 
 export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactElement {
-  const { systemLinks } = useServices();
-  const { isGranted, requestPermission } = useReminderPermission();
+  const { isGranted, requestPermission, requestOrOpenSettings } = useReminderPermission();
   const permissionRequest = useAsyncAction(requestPermission);
 
   function setEnabled(time: TimeOfDay, isEnabled: boolean): void {
     onChange({ ...value, [time]: isEnabled ? defaultTimes[time] : null });
     if (isEnabled && !isGranted) void permissionRequest.run();
-  }
-
-  async function allowNotifications(): Promise<void> {
-    if (!(await requestPermission())) await systemLinks.openSettings();
   }
 
   return (
@@ -75,7 +69,7 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
           icon="notifications-off-outline"
           title="Notifications are off"
           message="Your times are kept, and reminders start once you allow notifications."
-          action={{ label: 'Allow notifications', onPress: allowNotifications }}
+          action={{ label: 'Allow notifications', onPress: requestOrOpenSettings }}
         />
       ) : (
         <Text variant="caption">Reminders come only on days with a step due.</Text>

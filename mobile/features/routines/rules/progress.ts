@@ -77,12 +77,12 @@ function countSteps(
     doneStepIds: completions.get(firstDay + index)?.stepIds,
     counts: { dueCount: 0, doneCount: 0 },
   }));
-  const toIndex = (day: number): number => Math.max(day - firstDay, 0);
+  const getDayIndex = (day: number): number => Math.max(day - firstDay, 0);
 
   for (const { startDay, endDay, steps } of periods) {
     for (const { id, weekdays, startDate } of steps) {
       const stepStartDay = startDate ? Math.max(startDay, toDayNumber(startDate)) : startDay;
-      for (const day of days.slice(toIndex(stepStartDay), toIndex(endDay))) {
+      for (const day of days.slice(getDayIndex(stepStartDay), getDayIndex(endDay))) {
         if (!weekdays.includes(day.weekday)) continue;
         day.counts.dueCount += 1;
         if (day.doneStepIds?.includes(id)) day.counts.doneCount += 1;
