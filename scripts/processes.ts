@@ -31,7 +31,7 @@ export function spawnExpo(
 ): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: projectDirectory,
-    env: { ...process.env, ...EXPO_OFFLINE_VARIABLES, ...variables },
+    env: { ...EXPO_OFFLINE_VARIABLES, ...process.env, ...variables },
     stdio: 'inherit',
   });
 }

@@ -7,6 +7,7 @@ mod fake_receipt_verifier;
 mod sample_accounts;
 mod variables;
 
+use std::process::ExitCode;
 use std::sync::Arc;
 
 use actix_cors::Cors;
@@ -22,7 +23,16 @@ use device_storage::DeviceStorage;
 use fake_receipt_verifier::FakeReceiptVerifier;
 
 #[actix_web::main]
-async fn main() -> anyhow::Result<()> {
+async fn main() -> ExitCode {
+    // Returning the error would append a backtrace whenever RUST_BACKTRACE is set.
+    if let Err(error) = run_dev_server().await {
+        eprintln!("Error: {error:#}");
+        return ExitCode::FAILURE;
+    }
+    ExitCode::SUCCESS
+}
+
+async fn run_dev_server() -> anyhow::Result<()> {
     telemetry::init_tracing();
     let settings = Settings::parse(&Variables::new(variables::load_variables()?))?;
     database::prepare_database(&settings.database).await?;
