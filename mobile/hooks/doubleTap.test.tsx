@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { buildStateRule } from '@/test/builders/ceu';
 import { buildQuizQuestions } from '@/test/builders/content';
-import { buildLabelEntry } from '@/test/builders/labels';
+import { buildLabelEntry, buildLabelScan } from '@/test/builders/labels';
 import { buildClient, buildPhoto } from '@/test/builders/people';
 import { buildMeasurement } from '@/test/builders/photoResults';
 import { buildRoutine } from '@/test/builders/routines';
@@ -34,6 +34,7 @@ async function openRoute(route: string, params?: object) {
       clients: [client],
       photos: [photo],
       routines: [buildRoutine()],
+      labelScans: [buildLabelScan({ id: 'scan-1' })],
       missedQuestions: [{ id: 'question-0' }],
     },
   );
@@ -148,6 +149,17 @@ const saves = [
     },
   },
   {
+    route: 'SavedScan',
+    params: { scanId: 'scan-1' },
+    button: 'Save name',
+    collection: 'labelScans',
+    async fillForm() {
+      await pressButton('Rename or delete');
+      await pressButton('Rename scan');
+      await typeText('Product name', 'Toner');
+    },
+  },
+  {
     route: 'Quiz',
     params: { courseId: 'barrier' },
     button: 'Submit quiz',
@@ -184,6 +196,17 @@ describe('a double tap on a save button', () => {
     jest.mocked(AsyncStorage.multiSet).mockClear();
     await doubleTapButton('Continue');
     await screen.findByText('Latest insight');
+    expect(countWrites('profile')).toBe(1);
+  });
+
+  it('on the home state step writes the profile once', async () => {
+    await renderAppWithContent({}, { profile: [] });
+    await pressButton('Continue');
+    await pressButton('Continue');
+    await pressControl('radio', 'Texas');
+    jest.mocked(AsyncStorage.multiSet).mockClear();
+    await doubleTapButton('Continue with Texas');
+    await screen.findByText('Next lesson');
     expect(countWrites('profile')).toBe(1);
   });
 

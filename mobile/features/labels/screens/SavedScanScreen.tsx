@@ -1,4 +1,3 @@
-import { MissingRecordScreen } from '@/features/people';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -10,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
+import { MissingRecordScreen } from '@/features/people';
 import { useCommit } from '@/hooks/useCommit';
 import { deleteRecord, patchRecord, useRecord } from '@/store';
 
