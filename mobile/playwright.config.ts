@@ -5,6 +5,10 @@ import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
 
 const FIRST_BUILD_TIMEOUT_MS = 30 * 60_000;
 
+const TIME_ZONE = 'America/Chicago';
+// Tests build records dated today, which must be the browser's today.
+process.env.TZ = TIME_ZONE;
+
 const ownServers = [
   { command: `npx tsx scripts/startTestServer.ts ${API_PORT}`, url: `${API_URL}/health` },
   { command: `npx tsx scripts/startTestApp.ts ${APP_PORT} ${API_URL}`, url: APP_URL },
@@ -27,7 +31,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
-    timezoneId: 'America/Chicago',
+    timezoneId: TIME_ZONE,
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
