@@ -44,6 +44,16 @@ test('without a common ancestor, stored values win and blanks are filled', () =>
   ).toMatchObject({ name: 'Stored', notes: 'Local note' });
 });
 
+test('a set keeps an item that was added again after its removal got no response', () => {
+  const merged = mergeRecords(
+    clients,
+    { base: { ...maya, concerns: ['a'] }, sent: { ...maya, concerns: [] } },
+    { ...maya, concerns: ['a'] },
+    { ...maya, concerns: ['b'] },
+  );
+  expect(merged).toMatchObject({ concerns: ['b', 'a'] });
+});
+
 test('a set keeps the additions and removals of both', () => {
   const merged = mergeClients(
     { concerns: ['a', 'b', 'c'] },

@@ -17,6 +17,10 @@ function isBlank(value: unknown): boolean {
   return value === undefined || value === null || value === '' || isEqual(value, []);
 }
 
+function listItems(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
 function countCommonPrefix(first: readonly string[], second: readonly string[]): number {
   const index = first.findIndex((line, lineIndex) => line !== second[lineIndex]);
   return index === -1 ? first.length : index;
@@ -72,7 +76,6 @@ function mergeSetField(
   { base, local, remote }: Versions<unknown>,
   kind: FieldKind,
 ): unknown[] | null {
-  const listItems = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
   const items = mergeSets({
     base: listItems(base),
     local: listItems(local),
@@ -125,6 +128,27 @@ function findAncestor({ base, sent }: PendingChange, remote: Fields): Fields {
 }
 
 /**
+ * Returns the ancestor's sets without the items that this phone sent as removed and has added again.
+ * The merge then keeps them as additions, whether or not the server stored the removal.
+ */
+function omitRestoredItems(
+  setFields: readonly string[],
+  ancestor: Fields,
+  sent: Fields,
+  local: Fields,
+): Fields {
+  const sets: Fields = {};
+  for (const field of setFields) {
+    const items = ancestor[field];
+    if (!Array.isArray(items) || !(field in sent)) continue;
+    sets[field] = items.filter(
+      (item) => listItems(sent[field]).includes(item) || !listItems(local[field]).includes(item),
+    );
+  }
+  return sets;
+}
+
+/**
  * Merges two versions of a record field by field. Where both changed one plain value, `local` wins.
  * Returns `local` if the combination fails the collection's schema.
  */
@@ -134,7 +158,11 @@ export function mergeRecords(
   local: BaseRecord,
   remote: BaseRecord,
 ): BaseRecord {
-  const base = findAncestor(pending, { ...remote });
+  const ancestor = findAncestor(pending, { ...remote });
+  const base = {
+    ...ancestor,
+    ...omitRestoredItems(collection.setFields ?? [], ancestor, { ...pending.sent }, { ...local }),
+  };
   const merged = mergeFields({ base, local: { ...local }, remote: { ...remote } }, (field) =>
     getFieldKind(collection, remote, field),
   );
