@@ -30,6 +30,7 @@ export { GUEST_OWNER_ID } from './storageFormat';
 export { formatReference, getField, type CollectionRegistry } from './collection';
 export { credentialsChanged, suspensionChanged, type Credentials } from './credentialsSlice';
 export { sweepOrphanPhotos } from './orphanPhotos';
+export { deleteUnreferencedPhotos } from './releasedPhotos';
 export { eraseActiveOwner } from './eraseActiveOwner';
 export { mergeRecords, mergeTexts } from './mergeRecords';
 export { readRecordOfEachOwner, switchOwner } from './owners';
@@ -48,10 +49,4 @@ export {
   type SyncState,
   type SyncTaskName,
 } from './syncSlice';
-export {
-  deleteUnreferencedPhotos,
-  editEntry,
-  mayExistOnServer,
-  planPut,
-  writeEntries,
-} from './writeEntries';
+export { editEntry, mayExistOnServer, planPut, writeEntries } from './writeEntries';

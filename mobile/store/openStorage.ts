@@ -11,6 +11,7 @@ import {
 import { loadOwner } from './loadOwner';
 import { migrateStorage } from './migrations';
 import { ownerLoaded } from './recordsReducer';
+import { deleteReleasedPhotos } from './releasedPhotos';
 import {
   APPEARANCE_KEY,
   GUEST_OWNER_ID,
@@ -37,6 +38,7 @@ export function openStorage(): AppThunk<Promise<void>> {
         await migrateStorage(storedVersion);
         const ownerId = (await AsyncStorage.getItem(OWNER_KEY)) ?? GUEST_OWNER_ID;
         dispatch(ownerLoaded(await loadOwner(collections, ownerId)));
+        await dispatch(deleteReleasedPhotos());
         dispatch(storageStatusChanged('ready'));
       } catch (error) {
         services.crashReporter.recordError(error);

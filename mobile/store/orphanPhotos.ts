@@ -6,6 +6,7 @@ import { getPhotoKey, PHOTO_DIRECTORY } from '@/lib/photoFiles';
 import { rollBackInterruptedWrite } from './atomicWrite';
 import type { AppThunk } from './createStore';
 import { readValues } from './readValues';
+import { isReleasedPhotosKey } from './releasedPhotos';
 
 const SWEEP_KEY = 'photoSweep';
 export const SWEEP_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
@@ -20,7 +21,8 @@ export async function findOrphanPaths(
   filePaths: readonly string[],
   storageKeys: readonly string[],
 ): Promise<string[]> {
-  const storedPaths = (await readValues(storageKeys.filter((key) => key !== SWEEP_KEY))).flatMap(
+  const searchedKeys = storageKeys.filter((key) => key !== SWEEP_KEY && !isReleasedPhotosKey(key));
+  const storedPaths = (await readValues(searchedKeys)).flatMap(
     ([, value]) => value?.match(PHOTO_PATH_PATTERN) ?? [],
   );
   const storedPhotoKeys = new Set(storedPaths.map(getPhotoKey));

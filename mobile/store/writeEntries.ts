@@ -1,5 +1,3 @@
-import { deletePhotoFiles } from '@/lib/photoFiles';
-
 import { writeAtomically } from './atomicWrite';
 import { findDescendants } from './cascade';
 import {
@@ -9,10 +7,11 @@ import {
   type CollectionRegistry,
 } from './collection';
 import type { AppThunk } from './createStore';
-import { collectPhotoPaths, getEntryPhotoPath, photoDeletions } from './photoReferences';
+import { getEntryPhotoPath, photoDeletions } from './photoReferences';
 import { addQuarantineCopies } from './quarantine';
 import { entriesWritten, recordsReducer, type RecordsState } from './recordsReducer';
 import { getEntry } from './recordTables';
+import { deleteReleasedPhotos, serializeReleasedPhotos } from './releasedPhotos';
 import { GUEST_OWNER_ID, serializeEntry, type RecordEntry } from './storageFormat';
 
 export function mayExistOnServer(entry: RecordEntry): boolean {
@@ -52,17 +51,6 @@ function addCascadedDeletions(
   ];
 }
 
-export function deleteUnreferencedPhotos(paths: readonly string[]): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { collections, services }) => {
-    if (paths.length === 0) return;
-    const referencedPaths = collectPhotoPaths(collections, getState().records.data);
-    for (const path of paths.filter((candidate) => !referencedPaths.has(candidate))) {
-      // The records are already stored, so a file error must not report the write as failed.
-      await deletePhotoFiles(services.fileStorage, path).catch(services.crashReporter.recordError);
-    }
-  };
-}
-
 /**
  * The single write path for records. `planEntries` runs after every earlier write, on the current
  * state. Its entries and the deletions they cascade to go to storage first, then to Redux.
@@ -94,8 +82,10 @@ export function writeEntries(
       }
 
       const writes = entries.map((entry) => serializeEntry(state.ownerId, entry));
+      const hasReleasedPhotos = releasedPaths.length > 0;
+      if (hasReleasedPhotos) writes.push(serializeReleasedPhotos(state.ownerId, releasedPaths));
       await writeAtomically(await addQuarantineCopies(writes, state.unreadableKeys));
       dispatch(entriesWritten(entries));
-      await dispatch(deleteUnreferencedPhotos(releasedPaths));
+      if (hasReleasedPhotos) await dispatch(deleteReleasedPhotos());
     });
 }
